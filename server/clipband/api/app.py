@@ -1,0 +1,52 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from clipband.api import health
+from clipband.api.error_handlers import add_error_handlers
+from clipband.banners import routes as banners
+from clipband.catalogue import routes as catalogue
+from clipband.curators import routes as curators
+from clipband.dictionary import routes as dictionary
+from clipband.live_updates import routes as live_updates
+from clipband.phrase_search import routes as phrase_search
+from clipband.playlists import routes as playlists
+from clipband.schemas import ErrorResponse
+from clipband.services import ServicesFactory
+from clipband.translation import routes as translation
+from clipband.words import routes as words
+
+ROUTERS = (
+    catalogue.router,
+    words.router,
+    playlists.router,
+    translation.router,
+    dictionary.router,
+    phrase_search.router,
+    banners.router,
+    live_updates.router,
+    health.router,
+    curators.router,
+)
+
+
+def create_app(open_services: ServicesFactory) -> FastAPI:
+    @asynccontextmanager
+    async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        async with open_services() as services:
+            app.state.services = services
+            yield
+
+    app = FastAPI(
+        title="Clipband API",
+        version=version("clipband"),
+        lifespan=manage_lifespan,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

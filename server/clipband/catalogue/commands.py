@@ -1,0 +1,3 @@
+import typer
+
+cli = typer.Typer(help="Add, schedule and withdraw videos.")

@@ -1,0 +1,56 @@
+"""Connections to PostgreSQL and the base class of every table."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import datetime
+
+from sqlalchemy import URL, DateTime, Text, make_url
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, registry
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        type_annotation_map={str: Text, datetime: DateTime(timezone=True), list[str]: ARRAY(Text)}
+    )
+
+
+def parse_database_url(database_url: str) -> URL:
+    return (
+        make_url(database_url)
+        .set(drivername="postgresql+psycopg")
+        .update_query_dict({"connect_timeout": str(CONNECT_TIMEOUT_SECONDS)})
+    )
+
+
+class Database:
+    def __init__(self, database_url: str, pool_size: int) -> None:
+        self._engine = create_async_engine(
+            parse_database_url(database_url),
+            pool_size=pool_size,
+            max_overflow=0,
+            isolation_level="AUTOCOMMIT",
+        )
+        # The semaphore serves waiters in arrival order, which bounds tail latency under load.
+        self._semaphore = asyncio.Semaphore(pool_size)
+
+    @asynccontextmanager
+    async def connect(self) -> AsyncIterator[AsyncConnection]:
+        """Yield an autocommit connection for reads, which saves the BEGIN and ROLLBACK."""
+        async with self._semaphore, self._engine.connect() as connection:
+            yield connection
+
+    @asynccontextmanager
+    async def begin(self) -> AsyncIterator[AsyncConnection]:
+        """Yield a connection whose transaction commits when the block ends without an error."""
+        async with self.connect() as connection:
+            await connection.execution_options(isolation_level="READ COMMITTED")
+            async with connection.begin():
+                yield connection
+
+    async def aclose(self) -> None:
+        await self._engine.dispose()

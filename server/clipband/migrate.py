@@ -1,0 +1,50 @@
+"""Creates and migrates the database."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+
+from psycopg.errors import InsufficientPrivilege
+from sqlalchemy import URL, Connection, NullPool, create_engine, text
+from sqlalchemy.exc import ProgrammingError
+
+from clipband.database import parse_database_url
+from clipband.errors import ServiceUnavailableError
+
+ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
+
+
+@contextmanager
+def connect_to_maintenance_database(url: URL) -> Iterator[Connection]:
+    engine = create_engine(
+        url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
+    )
+    with engine.connect() as connection:
+        yield connection
+
+
+def create_missing_database(url: URL) -> None:
+    with connect_to_maintenance_database(url) as connection:
+        query = text("SELECT 1 FROM pg_database WHERE datname = :name")
+        if connection.scalar(query, {"name": url.database}):
+            return
+        quoted_name = connection.dialect.identifier_preparer.quote(str(url.database))
+        try:
+            connection.exec_driver_sql(f"CREATE DATABASE {quoted_name}")
+        except ProgrammingError as error:
+            if not isinstance(error.orig, InsufficientPrivilege):
+                raise
+            raise ServiceUnavailableError(
+                f"database {url.database!r} does not exist, and the role in DATABASE_URL cannot "
+                "create it; run createdb as an administrator, or grant the role CREATEDB"
+            ) from error
+
+
+def migrate_database(database_url: str) -> None:
+    # Importing Alembic here keeps it out of the start-up time of every other command.
+    from alembic import command
+    from alembic.config import Config
+
+    create_missing_database(parse_database_url(database_url))
+    config = Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
+    command.upgrade(config, "head")

@@ -1,0 +1,6 @@
+pytest_plugins = [
+    "tests.fixtures.application",
+    "tests.fixtures.catalogue",
+    "tests.fixtures.curators",
+    "tests.fixtures.dictionary",
+]

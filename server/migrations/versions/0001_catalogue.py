@@ -1,0 +1,10 @@
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    pass
+
+
+def downgrade() -> None:
+    pass
