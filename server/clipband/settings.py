@@ -1,8 +1,9 @@
 """Server settings, read from environment variables of the same names in upper case."""
 
 from pathlib import Path
+from zoneinfo import ZoneInfo, ZoneInfoNotFoundError
 
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -22,7 +23,9 @@ class Settings(BaseSettings):
     upload_directory: Path = Path("uploads")
 
     redis_url: str = "redis://localhost:6379/0"
+    redis_key_prefix: str = "clipband:"
     publication_time_zone: str = "UTC"
+    refresh_hour: int = Field(default=8, ge=0, le=23)
 
     smtp_host: str | None = None
     smtp_port: int = 587
@@ -30,3 +33,11 @@ class Settings(BaseSettings):
     smtp_password: SecretStr | None = None
     smtp_starttls: bool = True
     mail_from: str | None = None
+
+    @field_validator("publication_time_zone")
+    @classmethod
+    def validate_time_zone(cls, name: str) -> str:
+        try:
+            return ZoneInfo(name).key
+        except ZoneInfoNotFoundError:
+            raise ValueError(f"{name!r} is not an IANA time zone, such as Europe/London") from None

@@ -1,0 +1,66 @@
+from datetime import datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import delete, func, insert, select, update
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from clipband.banners.models import BannerRow
+from clipband.banners.schemas import Banner, BannerInput
+from clipband.errors import NotFoundError
+
+ALL_BANNERS_QUERY = select(BannerRow).order_by(BannerRow.starts_at.desc(), BannerRow.id)
+ACTIVE_BANNERS_QUERY = ALL_BANNERS_QUERY.where(
+    BannerRow.starts_at <= func.now(), BannerRow.ends_at > func.now()
+)
+
+
+class BannerNotFoundError(NotFoundError):
+    def __init__(self, banner_id: int) -> None:
+        super().__init__(f"no banner has the id {banner_id}")
+
+
+def build_column_values(banner: BannerInput, time_zone_name: str) -> dict[str, object]:
+    midnight = time(tzinfo=ZoneInfo(time_zone_name))
+    return {
+        **banner.model_dump(mode="json", include={"text", "image_url", "link_url"}),
+        "starts_at": datetime.combine(banner.start_date, midnight),
+        "ends_at": datetime.combine(banner.end_date + timedelta(days=1), midnight),
+    }
+
+
+async def list_active_banners(connection: AsyncConnection) -> list[Banner]:
+    return [Banner.model_validate(row) for row in await connection.execute(ACTIVE_BANNERS_QUERY)]
+
+
+async def list_all_banners(connection: AsyncConnection) -> list[Banner]:
+    return [Banner.model_validate(row) for row in await connection.execute(ALL_BANNERS_QUERY)]
+
+
+async def create_banner(
+    connection: AsyncConnection, banner: BannerInput, time_zone_name: str
+) -> Banner:
+    result = await connection.execute(
+        insert(BannerRow).values(build_column_values(banner, time_zone_name)).returning(BannerRow)
+    )
+    return Banner.model_validate(result.one())
+
+
+async def replace_banner(
+    connection: AsyncConnection, banner_id: int, banner: BannerInput, time_zone_name: str
+) -> Banner:
+    result = await connection.execute(
+        update(BannerRow)
+        .where(BannerRow.id == banner_id)
+        .values(build_column_values(banner, time_zone_name))
+        .returning(BannerRow)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise BannerNotFoundError(banner_id)
+    return Banner.model_validate(row)
+
+
+async def delete_banner(connection: AsyncConnection, banner_id: int) -> None:
+    result = await connection.execute(delete(BannerRow).where(BannerRow.id == banner_id))
+    if result.rowcount == 0:
+        raise BannerNotFoundError(banner_id)
