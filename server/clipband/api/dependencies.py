@@ -3,11 +3,14 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Path
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from clipband.schemas import StorableText
 from clipband.services import Services
+
+PathId = Annotated[StorableText, Path(alias="id")]
 
 
 async def get_services(http_connection: HTTPConnection) -> Services:

@@ -26,6 +26,15 @@ class Pace(StrEnum):
     FAST = "fast"
 
 
+class VideoStatus(StrEnum):
+    """The curator's decision, which is independent of the video's availability on the host."""
+
+    DRAFT = "draft"
+    SCHEDULED = "scheduled"
+    PUBLISHED = "published"
+    WITHDRAWN = "withdrawn"
+
+
 class Video(ApiModel):
     id: str
     title: str
@@ -42,6 +51,21 @@ class Video(ApiModel):
     embeddable: bool
     made_for_kids: bool
     thumbnail_url: str
+
+
+class VideoSummary(ApiModel):
+    """A video in any status, as curators see it."""
+
+    id: str
+    title: str
+    channel_title: str
+    duration_sec: int
+    status: VideoStatus
+    unavailable_reason: str | None
+    category: Category | None
+    band_min: float | None
+    band_max: float | None
+    published_at: datetime | None
 
 
 class CataloguePage(ApiModel):

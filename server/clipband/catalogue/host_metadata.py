@@ -1,0 +1,81 @@
+"""Keeps the stored copy of the host's metadata current, within the host's terms."""
+
+from collections.abc import Mapping, Sequence
+from datetime import timedelta
+
+from sqlalchemy import func, select, update
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from clipband.catalogue.changes import lock_catalogue, mark_videos_changed
+from clipband.catalogue.models import VideoRecord
+from clipband.catalogue.records import update_matching_videos
+from clipband.catalogue.schemas import VideoSummary
+from clipband.video_host.host import HostVideo
+
+# YouTube's developer policies (III.E.4.d) require stored metadata to be refreshed or deleted.
+MAX_METADATA_AGE = timedelta(days=30)
+REMOVED_REASON = "private or deleted"
+EXPIRED_REASON = "not refreshed for 30 days"
+ERASED_METADATA = {
+    "title": "Unavailable video",
+    "channel_title": "",
+    "duration_sec": 0,
+    "thumbnail_url": "",
+    "metadata_refreshed_at": None,
+}
+
+
+def build_host_values(host_video: HostVideo | None) -> dict[str, object]:
+    if host_video is None:
+        return {"unavailable_reason": REMOVED_REASON}
+    return {
+        "title": host_video.title,
+        "channel_title": host_video.channel_title,
+        "duration_sec": host_video.duration_sec,
+        "thumbnail_url": host_video.thumbnail_url,
+        "made_for_kids": host_video.made_for_kids,
+        "unavailable_reason": host_video.restriction,
+    }
+
+
+async def apply_host_videos(
+    connection: AsyncConnection, requested_ids: Sequence[str], host_videos: Mapping[str, HostVideo]
+) -> list[tuple[VideoSummary, VideoSummary]]:
+    """Apply a successful `fetch_videos` reply, in which a missing id means a removed video.
+
+    Return each changed video before and after the change. The others keep their `updated_at`.
+    """
+    await lock_catalogue(connection)
+    stored_rows = await connection.execute(
+        select(VideoRecord).where(VideoRecord.id.in_(requested_ids))
+    )
+    changes = []
+    for stored in stored_rows.mappings():
+        values = build_host_values(host_videos.get(stored["id"]))
+        if all(stored[name] == value for name, value in values.items()):
+            continue
+        await connection.execute(
+            update(VideoRecord).where(VideoRecord.id == stored["id"]).values(values)
+        )
+        changes.append(
+            (VideoSummary.model_validate(stored), VideoSummary.model_validate({**stored, **values}))
+        )
+    await connection.execute(
+        update(VideoRecord)
+        .where(VideoRecord.id.in_(list(host_videos)))
+        .values(metadata_refreshed_at=func.now())
+    )
+    await mark_videos_changed(connection, [after.id for _, after in changes])
+    return changes
+
+
+async def expire_stale_metadata(connection: AsyncConnection) -> list[VideoSummary]:
+    """Erase metadata older than `MAX_METADATA_AGE`. Its videos are hidden until a refresh."""
+    return await update_matching_videos(
+        connection,
+        VideoRecord.metadata_refreshed_at < func.now() - MAX_METADATA_AGE,
+        {
+            **ERASED_METADATA,
+            "unavailable_reason": func.coalesce(VideoRecord.unavailable_reason, EXPIRED_REASON),
+        },
+    )
