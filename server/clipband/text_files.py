@@ -1,0 +1,29 @@
+"""Reads the text files that a curator supplies."""
+
+from pathlib import Path
+
+import charset_normalizer
+
+from clipband.errors import InputTooLargeError, InvalidInputError
+
+BYTES_PER_MEGABYTE = 1024 * 1024
+
+
+def read_file_head(path: Path, max_bytes: int) -> bytes:
+    """Read at most `max_bytes` + 1 bytes, which is enough for `decode_text` to refuse the file."""
+    try:
+        with path.open("rb") as file:
+            return file.read(max_bytes + 1)
+    except OSError as error:
+        raise InvalidInputError(f"cannot read {str(path)!r}: {error.strerror}") from error
+
+
+def decode_text(content: bytes, max_bytes: int) -> str:
+    if len(content) > max_bytes:
+        raise InputTooLargeError(f"the file is larger than {max_bytes // BYTES_PER_MEGABYTE} MB")
+    match = charset_normalizer.from_bytes(
+        content, cp_isolation=["utf_8", "utf_16", "cp1252"]
+    ).best()
+    if match is None:
+        raise InvalidInputError("the file is not text in UTF-8, UTF-16 or Windows-1252")
+    return str(match)
