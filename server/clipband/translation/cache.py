@@ -6,11 +6,11 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from clipband.translation.models import TranslationRow
+from clipband.translation.models import TranslationRecord
 
-TRANSLATION_QUERY = select(TranslationRow.text).where(
-    TranslationRow.lang == bindparam("lang"),
-    TranslationRow.source_sha256 == bindparam("source_sha256"),
+TRANSLATION_QUERY = select(TranslationRecord.text).where(
+    TranslationRecord.lang == bindparam("lang"),
+    TranslationRecord.source_sha256 == bindparam("source_sha256"),
 )
 
 
@@ -26,7 +26,7 @@ async def save_translation(
     connection: AsyncConnection, lang: str, source_text: str, translated_text: str
 ) -> None:
     await connection.execute(
-        insert(TranslationRow)
+        insert(TranslationRecord)
         .values(**build_cache_key(lang, source_text), text=translated_text)
         .on_conflict_do_nothing()
     )

@@ -3,7 +3,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from clipband.database import Base
 
 
-class TranslationRow(Base):
+class TranslationRecord(Base):
     __tablename__ = "translations"
 
     lang: Mapped[str] = mapped_column(primary_key=True)

@@ -24,3 +24,8 @@ class VideoWord(ListedWord):
 
 class VideoWordList(ApiModel):
     items: list[VideoWord]
+
+
+class WordCorrection(ApiModel):
+    word: Annotated[StorableText, StringConstraints(min_length=1, max_length=60)]
+    meaning_en: Meaning | None = None
