@@ -7,18 +7,21 @@ from typing import Any
 
 from clipband.errors import ServiceUnavailableError
 from clipband.video_host.host import HostChannel, HostVideo
+from dev.demo_catalogue import DEMO_CATALOGUE, build_thumbnail_url
 
 DEFAULT_DURATION_SEC = 2 * 60 * 60
+DEMO_LESSONS_BY_ID = {lesson.id: lesson for lesson in DEMO_CATALOGUE.lessons}
 
 
 def build_default_video(video_id: str) -> HostVideo:
+    lesson = DEMO_LESSONS_BY_ID.get(video_id)
     return HostVideo(
         id=video_id,
-        title=f"Sample lesson {video_id}",
-        duration_sec=DEFAULT_DURATION_SEC,
-        thumbnail_url="http://localhost:8000/thumbnails/default.jpg",
-        channel_title="Sample Channel",
-        made_for_kids=False,
+        title=lesson.title if lesson else f"Sample lesson {video_id}",
+        duration_sec=lesson.duration_sec if lesson else DEFAULT_DURATION_SEC,
+        thumbnail_url=build_thumbnail_url(lesson.id if lesson else "default"),
+        channel_title=lesson.channel_title if lesson else "Sample Channel",
+        made_for_kids=lesson is not None and "kids" in lesson.topics,
         restriction=None,
     )
 

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from clipband.database import Base
 
 
-class BannerRow(Base):
+class BannerRecord(Base):
     __tablename__ = "banners"
 
     id: Mapped[int] = mapped_column(Identity(), primary_key=True)

@@ -4,13 +4,13 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import delete, func, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from clipband.banners.models import BannerRow
+from clipband.banners.models import BannerRecord
 from clipband.banners.schemas import Banner, BannerInput
 from clipband.errors import NotFoundError
 
-ALL_BANNERS_QUERY = select(BannerRow).order_by(BannerRow.starts_at.desc(), BannerRow.id)
+ALL_BANNERS_QUERY = select(BannerRecord).order_by(BannerRecord.starts_at.desc(), BannerRecord.id)
 ACTIVE_BANNERS_QUERY = ALL_BANNERS_QUERY.where(
-    BannerRow.starts_at <= func.now(), BannerRow.ends_at > func.now()
+    BannerRecord.starts_at <= func.now(), BannerRecord.ends_at > func.now()
 )
 
 
@@ -40,7 +40,9 @@ async def create_banner(
     connection: AsyncConnection, banner: BannerInput, time_zone_name: str
 ) -> Banner:
     result = await connection.execute(
-        insert(BannerRow).values(build_column_values(banner, time_zone_name)).returning(BannerRow)
+        insert(BannerRecord)
+        .values(build_column_values(banner, time_zone_name))
+        .returning(BannerRecord)
     )
     return Banner.model_validate(result.one())
 
@@ -49,10 +51,10 @@ async def replace_banner(
     connection: AsyncConnection, banner_id: int, banner: BannerInput, time_zone_name: str
 ) -> Banner:
     result = await connection.execute(
-        update(BannerRow)
-        .where(BannerRow.id == banner_id)
+        update(BannerRecord)
+        .where(BannerRecord.id == banner_id)
         .values(build_column_values(banner, time_zone_name))
-        .returning(BannerRow)
+        .returning(BannerRecord)
     )
     row = result.one_or_none()
     if row is None:
@@ -61,6 +63,6 @@ async def replace_banner(
 
 
 async def delete_banner(connection: AsyncConnection, banner_id: int) -> None:
-    result = await connection.execute(delete(BannerRow).where(BannerRow.id == banner_id))
+    result = await connection.execute(delete(BannerRecord).where(BannerRecord.id == banner_id))
     if result.rowcount == 0:
         raise BannerNotFoundError(banner_id)

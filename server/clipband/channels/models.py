@@ -5,11 +5,10 @@ from sqlalchemy.orm import Mapped, mapped_column
 from clipband.database import Base
 
 
-class FollowedChannelRow(Base):
+class FollowedChannelRecord(Base):
     __tablename__ = "followed_channels"
 
     id: Mapped[str] = mapped_column(primary_key=True)
     title: Mapped[str]
-    uploads_playlist_id: Mapped[str]
     followed_at: Mapped[datetime]
     checked_at: Mapped[datetime | None]

@@ -4,7 +4,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from clipband.database import Base
 
 
-class CuratorRow(Base):
+class CuratorRecord(Base):
     __tablename__ = "curators"
 
     id: Mapped[int] = mapped_column(Identity(), primary_key=True)

@@ -20,7 +20,6 @@ def upgrade() -> None:
         "followed_channels",
         sa.Column("id", sa.Text, primary_key=True),
         sa.Column("title", sa.Text, nullable=False),
-        sa.Column("uploads_playlist_id", sa.Text, nullable=False),
         sa.Column("followed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("checked_at", sa.DateTime(timezone=True)),
     )
