@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import Awaitable, Callable
-from typing import Any, NoReturn, TypeVar
+from typing import Annotated, Any, NoReturn, TypeVar
 
 import typer
 from psycopg.errors import UndefinedTable
@@ -13,8 +13,16 @@ from typer.core import TyperGroup
 
 from clipband.errors import ClipbandError, format_validation_errors
 from clipband.services import Services, ServicesFactory
+from clipband.video_host.video_id import parse_video_id
 
 Result = TypeVar("Result")
+
+VideoArgument = Annotated[
+    str, typer.Argument(metavar="URL_OR_ID", callback=parse_video_id, help="A YouTube video.")
+]
+
+# Context settings for commands whose arguments can start with "-": video ids, negative numbers.
+ALLOW_LEADING_HYPHEN = {"ignore_unknown_options": True}
 
 
 def run_with_services(

@@ -5,6 +5,8 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
 
+import psycopg
+from psycopg.sql import SQL, Identifier
 from sqlalchemy import URL, DateTime, Text, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
@@ -52,5 +54,16 @@ class Database:
             async with connection.begin():
                 yield connection
 
-    async def aclose(self) -> None:
+    @asynccontextmanager
+    async def listen(self, channel: str) -> AsyncIterator[psycopg.AsyncConnection]:
+        """Yield a connection outside the pool that receives the notifications of `channel`."""
+        _, options = self._engine.dialect.create_connect_args(self._engine.url)
+        async with await psycopg.AsyncConnection.connect(**options, autocommit=True) as connection:
+            await connection.execute(SQL("LISTEN {}").format(Identifier(channel)))
+            yield connection
+
+    async def close_idle_connections(self) -> None:
         await self._engine.dispose()
+
+    async def aclose(self) -> None:
+        await self.close_idle_connections()

@@ -45,5 +45,11 @@ class ServiceUnavailableError(ClipbandError):
     code = "service_unavailable"
 
 
+def format_validation_error(detail: ErrorDetails) -> str:
+    location = ".".join(map(str, detail["loc"]))
+    message = detail["msg"].removeprefix("Value error, ")
+    return f"{location}: {message}" if location else message
+
+
 def format_validation_errors(details: Iterable[ErrorDetails]) -> str:
-    return "; ".join(f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}" for detail in details)
+    return "; ".join(map(format_validation_error, details))

@@ -12,6 +12,7 @@ from starlette.exceptions import HTTPException
 
 from clipband.errors import (
     ClipbandError,
+    InputTooLargeError,
     InvalidInputError,
     ServiceUnavailableError,
     format_validation_errors,
@@ -47,5 +48,14 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == InputTooLargeError.status_code:
+            return await handle_expected_error(request, InputTooLargeError(error.detail))
         code = HTTPStatus(error.status_code).name.lower()
         return build_error_response(error.status_code, code, error.detail, error.headers)
+
+    # Starlette raises the error again after this response, so the server still logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+        return build_error_response(
+            HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", "the server failed unexpectedly"
+        )
