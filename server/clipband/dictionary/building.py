@@ -3,6 +3,7 @@
 Importing this module loads about 100 MB of language data, which only the load command needs.
 """
 
+from functools import cache
 from pathlib import Path
 
 from cefrpy import CEFRAnalyzer
@@ -31,6 +32,13 @@ PENN_TAGS = {
 }
 
 
+@cache
+def load_listed_levels() -> dict[tuple[str, str], float]:
+    # cefrpy's own lookup raises IndexError for some words that it does not list.
+    records = CEFRAnalyzer().yield_word_pos_level(pos_tag_as_string=True, word_level_as_float=True)
+    return {(word, penn_tag): level for word, penn_tag, level in records}
+
+
 def build_entry(
     word: str,
     part_of_speech: PartOfSpeech,
@@ -38,7 +46,7 @@ def build_entry(
     senses: list[Sense],
     transcriptions: Transcriptions,
 ) -> Entry:
-    listed_level = CEFRAnalyzer().get_word_pos_level_float(word, PENN_TAGS[part_of_speech])
+    listed_level = load_listed_levels().get((word, PENN_TAGS[part_of_speech]))
     frequency = sum(word_frequency(form, "en") for form in forms)
     difficulty = estimate_difficulty(frequency, listed_level)
     commonest_senses = sorted(senses, key=lambda sense: -sense.weight)[:MAX_SENSE_COUNT]
