@@ -11,6 +11,8 @@ BYTES_PER_MEGABYTE = 1024 * 1024
 
 def read_file_head(path: Path, max_bytes: int) -> bytes:
     """Read at most `max_bytes` + 1 bytes, which is enough for `decode_text` to refuse the file."""
+    if "\0" in str(path):
+        raise InvalidInputError(f"cannot read {str(path)!r}: a path cannot contain NUL")
     try:
         with path.open("rb") as file:
             return file.read(max_bytes + 1)

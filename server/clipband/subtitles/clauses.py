@@ -2,13 +2,19 @@
 
 from collections.abc import Iterator
 from functools import lru_cache
-from itertools import pairwise
 from math import ceil
 
 from clipband.subtitles.punctuation import CLOSING_PUNCTUATION, has_speech
-from clipband.subtitles.timing import Word
+from clipband.subtitles.timing import MAX_LINE_DURATION_MS, Word
+from clipband.subtitles.word_classes import (
+    CONJUNCTIONS,
+    FUNCTION_WORDS,
+    PHRASE_STARTS,
+    has_sentence_case,
+    normalize_word,
+    requires_next_word,
+)
 
-MAX_LINE_DURATION_MS = 12_000
 MIN_CLAUSE_WORD_COUNT = 4
 
 # A boundary's score is the sum of the terms that apply to it.
@@ -17,46 +23,13 @@ COMMA_SCORE = 11
 CONJUNCTION_SCORE = 4
 PHRASE_START_SCORE = 2
 CUE_START_SCORE = 1
-CAPITALIZED_CUE_SCORE = 4
+CAPITALIZED_START_SCORE = 10
 PAUSE_SCORE_PER_SECOND = 8
 MAX_PAUSE_SCORE = 10
 DANGLING_WORD_PENALTY = 7
 STRANDED_PUNCTUATION_PENALTY = 30
 PENALTY_PER_MISSING_WORD = 5
 PENALTY_PER_UNBALANCED_WORD = 0.35
-
-# fmt: off
-CONJUNCTIONS = frozenset({
-    "and", "but", "or", "so", "because", "although", "though", "while", "whereas", "unless",
-    "until", "if", "when", "whenever", "where", "which", "who", "whose", "since", "whether",
-})
-PHRASE_STARTS = frozenset({
-    "that", "then", "now", "what", "how", "why", "as", "after", "before", "with", "without", "for",
-    "in", "by", "from", "including", "such", "i", "we", "he", "she", "they", "you", "i'm", "i'll",
-    "i've", "we're", "we'll", "we've", "you're", "you'll", "they're", "it's", "that's", "there's",
-    "let's", "okay",
-})
-DANGLING_WORDS = CONJUNCTIONS - {"though"} | {
-    "a", "an", "the", "my", "your", "our", "their", "its", "his", "of", "to", "for", "with", "at",
-    "in", "from", "by", "into", "as", "than", "very", "is", "are", "was", "were", "be", "will",
-    "would", "can", "could", "should", "have", "has", "i", "we", "he", "she", "they", "i'm",
-    "we're", "you're", "they're", "it's", "that's", "there's", "let's", "um", "uh", "mr.", "mrs.",
-    "ms.", "dr.",
-}
-# fmt: on
-
-
-def requires_next_word(word: Word) -> bool:
-    return score_last_word(word.text) < 0
-
-
-def has_sentence_case(word: Word) -> bool:
-    """True for `The`; false for `I` and `IELTS`, which are capitalized anywhere."""
-    return len(word.text) > 1 and word.text[0].isupper() and word.text[1].islower()
-
-
-def normalize_word(text: str) -> str:
-    return text.lower().replace("’", "'")
 
 
 @lru_cache(maxsize=4096)
@@ -66,16 +39,19 @@ def score_last_word(text: str) -> int:
         return STRONG_PUNCTUATION_SCORE
     if unquoted_text.endswith(","):
         return COMMA_SCORE
-    return -DANGLING_WORD_PENALTY if normalize_word(text) in DANGLING_WORDS else 0
+    return -DANGLING_WORD_PENALTY if requires_next_word(text) else 0
 
 
 @lru_cache(maxsize=4096)
 def score_first_word(text: str) -> int:
     if not has_speech(text):
         return -STRANDED_PUNCTUATION_PENALTY
-    if normalize_word(text) in CONJUNCTIONS:
+    word = normalize_word(text)
+    if word in FUNCTION_WORDS and has_sentence_case(text):
+        return CAPITALIZED_START_SCORE
+    if word in CONJUNCTIONS:
         return CONJUNCTION_SCORE
-    return PHRASE_START_SCORE if normalize_word(text) in PHRASE_STARTS else 0
+    return PHRASE_START_SCORE if word in PHRASE_STARTS else 0
 
 
 def score_boundary(previous: Word, word: Word) -> float:
@@ -83,7 +59,7 @@ def score_boundary(previous: Word, word: Word) -> float:
     if pause_ms := word.start_ms - previous.end_ms + previous.slack_ms:
         score += min(MAX_PAUSE_SCORE, PAUSE_SCORE_PER_SECOND * pause_ms / 1000)
     if word.starts_cue:
-        score += CAPITALIZED_CUE_SCORE if has_sentence_case(word) else CUE_START_SCORE
+        score += CUE_START_SCORE
     return score
 
 
@@ -109,23 +85,11 @@ def choose_word_count(words: list[Word], start: int, fitting_count: int) -> int:
     return max(range(1, fitting_count + 1), key=score_word_count)
 
 
-def is_short_cue_remainder(words: list[Word], start: int) -> bool:
-    """A few words that one cue shows for a long time were not spoken that slowly."""
-    if len(words) - start >= 2 * MIN_CLAUSE_WORD_COUNT:
-        return False
-    return not any(
-        word.starts_cue or word.start_ms > previous.end_ms
-        for previous, word in pairwise(words[start:])
-    )
-
-
 def split_clauses(words: list[Word], max_word_count: int) -> Iterator[list[Word]]:
     start = 0
-    while not is_short_cue_remainder(words, start):
-        fitting_count = count_fitting_words(words, start, max_word_count)
-        if start + fitting_count == len(words):
-            break
-        end = start + choose_word_count(words, start, fitting_count)
-        yield words[start:end]
-        start = end
-    yield words[start:]
+    while start < len(words):
+        word_count = count_fitting_words(words, start, max_word_count)
+        if start + word_count < len(words):
+            word_count = choose_word_count(words, start, word_count)
+        yield words[start : start + word_count]
+        start += word_count

@@ -2,7 +2,7 @@
 
 import re
 
-CLOSING_PUNCTUATION = "\"'”’»)]"
+CLOSING_PUNCTUATION = "\"'”’»)]*"
 LETTER_OR_DIGIT = re.compile(r"[^\W_]")
 
 

@@ -5,13 +5,13 @@ from dataclasses import dataclass, field
 from pathlib import Path
 
 from clipband.errors import InvalidInputError
-from clipband.subtitles.clauses import MAX_LINE_DURATION_MS, split_clauses
+from clipband.subtitles.clauses import split_clauses
 from clipband.subtitles.cues import parse_cues
 from clipband.subtitles.punctuation import has_speech
 from clipband.subtitles.schemas import TimedLine
 from clipband.subtitles.sentences import is_punctuated, split_sentences
 from clipband.subtitles.speech import extract_speech
-from clipband.subtitles.timing import Word, build_timed_words
+from clipband.subtitles.timing import MAX_LINE_DURATION_MS, Word, build_timed_words
 from clipband.text_files import BYTES_PER_MEGABYTE, decode_text, read_file_head
 
 MAX_SUBTITLE_BYTES = 5 * BYTES_PER_MEGABYTE

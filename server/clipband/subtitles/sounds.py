@@ -10,6 +10,8 @@ CONTEXT_LENGTH = 80
 
 # The lookbehind keeps an index, as in items[0].
 SQUARE_BRACKETS = re.compile(r" ?(?:(?<!\w)\[[^\[\]]*\]|\[[A-Z][A-Za-z ]{3,}\]):?")
+# Transcribers write words that they are unsure of as [? these words ?].
+UNCERTAIN_WORDS = re.compile(r"\[\?\s([^\[\]]*)\s\?\]")
 OTHER_BRACKETS = re.compile(r" ?(?<!\w)(\([^()]+\)|\*[^\s*][^*]*\*|<[^\W\d][^<>]*>)(:?)")
 SOUND = (
     r"applau(?:se|ds?|ding)|laugh(?:s|ter|ing)?|chuckl(?:es?|ing)|giggl(?:es?|ing)|music"
@@ -62,6 +64,7 @@ def remove_sound_descriptions(cue_text: str, starts_sentence: bool) -> str:
             return f" {brackets[1][1:-1]}{brackets[2]}{format_separator(brackets)}"
         return brackets[0]
 
-    text = OTHER_BRACKETS.sub(replace_brackets, SQUARE_BRACKETS.sub(format_separator, cue_text))
+    text = SQUARE_BRACKETS.sub(format_separator, UNCERTAIN_WORDS.sub(r"\1", cue_text))
+    text = OTHER_BRACKETS.sub(replace_brackets, text)
     rows = (row.strip() for row in text.split("\n"))
     return "\n".join(row for row in rows if row and not BARE_SOUND_ROW.fullmatch(remove_marks(row)))

@@ -9,7 +9,8 @@ from clipband.subtitles.punctuation import has_sentence_ending
 
 NAME = r"[A-ZÀ-Þ][\w.'’-]{0,30}(?: (?:[A-ZÀ-Þ][\w.'’-]{0,30}|#?\d\d?)){0,3}"
 LABEL = re.compile(
-    rf"(?P<mark>{SPEAKER_MARK}\S* +)?(?P<name>{NAME})(?: ?\([^()]{{1,30}}\))? ?:(?= |$|[A-Z][a-z])"
+    rf"(?P<mark>{SPEAKER_MARK}\S* +)?(?P<name>{NAME})(?: ?\([^()]{{1,30}}\))? ?:"
+    r"(?=[ .?!]|$|[A-Z][a-z])"
 )
 LABEL_AFTER_SENTENCE = re.compile(r"(?<=[a-z][.?!]) (?=[A-Z]{2,30}(?: [A-Z\d]{1,30})?: )")
 CHEVRONS = re.compile(r"(?:^|(?<= ))>{2,}|^> ")
@@ -33,10 +34,16 @@ SPOKEN_HEADING = re.compile(
 )
 
 
-def find_recurring_names(cues: list[Cue]) -> set[str]:
+def find_speaker_names(cues: list[Cue]) -> set[str]:
+    """Return the labels that recur as speakers' names do, and not as a slogan or a heading does."""
     labels = (LABEL.match(row) for cue in cues if ":" in cue.text for row in cue.text.split("\n"))
-    name_counts = Counter(label["name"] for label in labels if label)
-    return {name for name, count in name_counts.items() if count >= 2}
+    label_counts = Counter(label["name"] for label in labels if label)
+    names = {name for name, count in label_counts.items() if count >= 2}
+    if names:
+        words = {word for cue in cues for word in cue.text.split()}
+        names = {name for name in names if name.lower() not in words}
+    labels_most_cues = sum(label_counts[name] for name in names) * 2 > len(cues)
+    return names if len(names) >= 2 or labels_most_cues else set()
 
 
 def is_speaker_label(label: re.Match[str], starts_sentence: bool, names: set[str]) -> bool:
@@ -62,7 +69,7 @@ def mark_dialogue_dash(row: str, is_dialogue_expected: bool) -> str:
 
 
 def mark_speaker_changes(cue_text: str, starts_sentence: bool, names: set[str]) -> str:
-    """`names` holds the labels that recur in the file, which need not be in upper case."""
+    """A label in `names` is removed even if it is not in upper case."""
     rows = LABEL_AFTER_SENTENCE.sub("\n", cue_text).split("\n")
     has_dash_pair = sum(LEADING_DASH.match(row) is not None for row in rows) >= 2
     marked_rows = []

@@ -5,7 +5,7 @@ from clipband.subtitles.markup import SPEAKER_MARK, convert_markup, remove_marks
 from clipband.subtitles.punctuation import has_sentence_ending, has_speech
 from clipband.subtitles.rolling import remove_carried_rows
 from clipband.subtitles.sounds import remove_sound_descriptions
-from clipband.subtitles.speakers import find_recurring_names, mark_speaker_changes
+from clipband.subtitles.speakers import find_speaker_names, mark_speaker_changes
 
 
 def extract_speech(cues: list[Cue]) -> list[Cue]:
@@ -13,7 +13,7 @@ def extract_speech(cues: list[Cue]) -> list[Cue]:
     plain_cues = remove_carried_rows(
         [Cue(cue.start_ms, cue.end_ms, convert_markup(cue.text)) for cue in cues]
     )
-    names = find_recurring_names(plain_cues)
+    names = find_speaker_names(plain_cues)
     spoken_cues = []
     starts_sentence = True
     pending_mark = ""

@@ -9,6 +9,9 @@ from clipband.subtitles.markup import SPEAKER_MARK, TIME_MARK, has_word_times, r
 SPEECH_MS_PER_CHARACTER = 65
 # A word timestamp gives only the start, so the time until the next word includes any silence.
 MAX_WORD_SLACK_MS = 1000
+# A cue that outlasts both of these limits has stayed on the screen after its speech.
+MAX_LINE_DURATION_MS = 12_000
+MAX_MS_PER_WORD = 2000
 
 
 @dataclass(slots=True)
@@ -30,6 +33,15 @@ class Segment:
     words: list[Word] = field(default_factory=list)
 
 
+def estimate_speech_duration(cue_text: str, cue_duration_ms: int) -> int:
+    if cue_duration_ms <= 0:
+        return len(remove_marks(cue_text)) * SPEECH_MS_PER_CHARACTER
+    if cue_duration_ms <= MAX_LINE_DURATION_MS:
+        return cue_duration_ms
+    slowest_speech_ms = len(remove_marks(cue_text).split()) * MAX_MS_PER_WORD
+    return min(cue_duration_ms, max(MAX_LINE_DURATION_MS, slowest_speech_ms))
+
+
 def remove_overlaps(cues: list[Cue]) -> list[Cue]:
     """Merge cues that start together, and end each cue no later than the next one starts."""
     groups = [list(group) for _, group in groupby(cues, key=lambda cue: cue.start_ms)]
@@ -37,8 +49,7 @@ def remove_overlaps(cues: list[Cue]) -> list[Cue]:
     for group, next_group in zip_longest(groups, groups[1:]):
         text = " ".join(cue.text for cue in group)
         start_ms, end_ms = group[0].start_ms, max(cue.end_ms for cue in group)
-        if end_ms <= start_ms:
-            end_ms = start_ms + len(remove_marks(text)) * SPEECH_MS_PER_CHARACTER
+        end_ms = start_ms + estimate_speech_duration(text, end_ms - start_ms)
         if next_group:
             end_ms = min(end_ms, next_group[0].start_ms)
         sequential_cues.append(Cue(start_ms, end_ms, text))
