@@ -1,7 +1,7 @@
 from datetime import datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, func, insert, select, update
+from sqlalchemy import delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from clipband.banners.models import BannerRecord
@@ -12,11 +12,6 @@ ALL_BANNERS_QUERY = select(BannerRecord).order_by(BannerRecord.starts_at.desc(),
 ACTIVE_BANNERS_QUERY = ALL_BANNERS_QUERY.where(
     BannerRecord.starts_at <= func.now(), BannerRecord.ends_at > func.now()
 )
-
-
-class BannerNotFoundError(NotFoundError):
-    def __init__(self, banner_id: int) -> None:
-        super().__init__(f"no banner has the id {banner_id}")
 
 
 def build_column_values(banner: BannerInput, time_zone_name: str) -> dict[str, object]:
@@ -47,22 +42,7 @@ async def create_banner(
     return Banner.model_validate(result.one())
 
 
-async def replace_banner(
-    connection: AsyncConnection, banner_id: int, banner: BannerInput, time_zone_name: str
-) -> Banner:
-    result = await connection.execute(
-        update(BannerRecord)
-        .where(BannerRecord.id == banner_id)
-        .values(build_column_values(banner, time_zone_name))
-        .returning(BannerRecord)
-    )
-    row = result.one_or_none()
-    if row is None:
-        raise BannerNotFoundError(banner_id)
-    return Banner.model_validate(row)
-
-
 async def delete_banner(connection: AsyncConnection, banner_id: int) -> None:
     result = await connection.execute(delete(BannerRecord).where(BannerRecord.id == banner_id))
     if result.rowcount == 0:
-        raise BannerNotFoundError(banner_id)
+        raise NotFoundError(f"no banner has the id {banner_id}")

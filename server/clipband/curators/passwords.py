@@ -27,11 +27,11 @@ async def hash_password(password: str) -> str:
             f"a password must have at least {MIN_PASSWORD_LENGTH} characters, all printable, "
             f"and at most {MAX_PASSWORD_BYTES} bytes"
         )
-    return await asyncio.to_thread(PASSWORD_CONTEXT.hash, password)
+    return str(await asyncio.to_thread(PASSWORD_CONTEXT.hash, password))
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
     """For a `password_hash` of None, passlib verifies a dummy hash, which takes equally long."""
     if not is_valid_password(password):
         return False
-    return await asyncio.to_thread(PASSWORD_CONTEXT.verify, password, password_hash)
+    return bool(await asyncio.to_thread(PASSWORD_CONTEXT.verify, password, password_hash))

@@ -1,3 +1,10 @@
-from fastapi import APIRouter
+"""The curator API. Its routes call the same functions as the `clipband` command."""
 
-router = APIRouter(tags=["curators"])
+from fastapi import APIRouter, Depends
+
+from clipband.curators.api import banners, channels, login, playlists, subtitles, videos, words
+
+router = APIRouter(prefix="/curator")
+router.include_router(login.router)
+for feature in (videos, subtitles, words, playlists, channels, banners):
+    router.include_router(feature.router, dependencies=[Depends(login.get_current_curator)])

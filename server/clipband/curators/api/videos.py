@@ -1,0 +1,79 @@
+from typing import Annotated
+
+from fastapi import APIRouter, File, Query, UploadFile
+from pydantic import Field
+
+from clipband.api.dependencies import AppServices, PathId, ReadConnection, Transaction
+from clipband.catalogue import editing, importing
+from clipband.catalogue.importing import ImportResult
+from clipband.catalogue.options import VideoOptions
+from clipband.catalogue.parameters import MAX_PAGE_NUMBER, MAX_PAGE_SIZE
+from clipband.catalogue.schemas import VideoStatus, VideoSummary
+from clipband.curators.uploads import receive_subtitles
+from clipband.schemas import ApiModel, StorableText, StorableTime
+from clipband.video_host.video_id import parse_video_id
+
+router = APIRouter(prefix="/videos", tags=["curator: videos"])
+
+# Without `explode`, the docs page joins a list's items with commas into one field.
+LIST_ENCODING = {name: {"explode": True} for name in ("skills", "topics", "playlists")}
+UPLOAD_OPENAPI = {"requestBody": {"content": {"multipart/form-data": {"encoding": LIST_ENCODING}}}}
+
+
+class VideoSource(ApiModel):
+    video: StorableText = Field(max_length=2000, description="A YouTube video URL or id.")
+    subtitles: UploadFile = Field(description="An SRT, WebVTT or SBV file of up to 5 MB.")
+
+
+class VideoUpload(VideoOptions, VideoSource):
+    pass
+
+
+class VideoSchedule(ApiModel):
+    published_at: StorableTime | None = Field(description="null publishes the video now.")
+
+
+class VideoSummaryPage(ApiModel):
+    items: list[VideoSummary]
+    has_more: bool
+
+
+@router.get("")
+async def list_videos(
+    connection: ReadConnection,
+    status: VideoStatus | None = None,
+    page: Annotated[int, Query(ge=1, le=MAX_PAGE_NUMBER)] = 1,
+) -> VideoSummaryPage:
+    """Lists videos in any status, 100 a page. Drafts are waiting for subtitles."""
+    videos = await editing.list_videos(
+        connection, status, limit=MAX_PAGE_SIZE + 1, offset=(page - 1) * MAX_PAGE_SIZE
+    )
+    return VideoSummaryPage(items=videos[:MAX_PAGE_SIZE], has_more=len(videos) > MAX_PAGE_SIZE)
+
+
+@router.post("", openapi_extra=UPLOAD_OPENAPI)
+async def add_video(form: Annotated[VideoUpload, File()], services: AppServices) -> ImportResult:
+    """Adds a video, completes a draft or updates a video. A repeated request changes nothing."""
+    video_id = parse_video_id(form.video)
+    options = VideoOptions.model_validate(dict(form))
+    upload_directory = services.settings.upload_directory
+    async with receive_subtitles(form.subtitles, video_id, upload_directory) as transcript:
+        return await importing.add_video(services, video_id, transcript, options)
+
+
+@router.post("/{id}/schedule")
+async def schedule_video(
+    video_id: PathId, schedule: VideoSchedule, connection: Transaction
+) -> VideoSummary:
+    return await editing.schedule_video(connection, video_id, schedule.published_at)
+
+
+@router.post("/{id}/withdraw")
+async def withdraw_video(video_id: PathId, connection: Transaction) -> VideoSummary:
+    """Hides a video from learners, or dismisses a draft."""
+    return await editing.withdraw_video(connection, video_id)
+
+
+@router.post("/{id}/restore")
+async def restore_video(video_id: PathId, connection: Transaction) -> VideoSummary:
+    return await editing.restore_video(connection, video_id)
