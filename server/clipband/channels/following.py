@@ -1,7 +1,8 @@
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from clipband.catalogue.host_metadata import MAX_METADATA_AGE
 from clipband.channels.channel_reference import parse_channel_reference
 from clipband.channels.models import FollowedChannelRecord
 from clipband.channels.schemas import FollowedChannel
@@ -47,3 +48,15 @@ async def unfollow_channel(services: Services, reference: str) -> FollowedChanne
     if row is None:
         raise NotFoundError(f"channel {channel_id} is not followed")
     return FollowedChannel.model_validate(row)
+
+
+async def expire_stale_titles(connection: AsyncConnection) -> None:
+    """The host's limit on unrefreshed metadata also covers channel titles."""
+    refreshed_at = func.coalesce(
+        FollowedChannelRecord.checked_at, FollowedChannelRecord.followed_at
+    )
+    await connection.execute(
+        update(FollowedChannelRecord)
+        .where(refreshed_at < func.now() - MAX_METADATA_AGE)
+        .values(title=FollowedChannelRecord.id)
+    )

@@ -17,6 +17,10 @@ TOKEN_LIFETIME = timedelta(hours=8)
 ENABLED_CURATORS = select(CuratorRecord).where(CuratorRecord.is_enabled)
 
 
+def load_signing_key(services: Services) -> jwt.Key:
+    return jwt.Key.from_secret(require_signing_secret(services.settings), TOKEN_ALGORITHM)
+
+
 async def issue_token(services: Services, email: str, password: str) -> str:
     """An unknown address, a disabled account and a wrong password fail identically."""
     async with services.database.connect() as connection:
@@ -30,14 +34,14 @@ async def issue_token(services: Services, email: str, password: str) -> str:
         "version": curator.token_version,
         "exp": datetime.now(UTC) + TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, require_signing_secret(services.settings), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(services))
 
 
 async def authenticate_token(services: Services, token: str) -> Curator:
     try:
         claims = jwt.decode(
             token,
-            require_signing_secret(services.settings),
+            load_signing_key(services),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["sub", "version", "exp"]},
         )

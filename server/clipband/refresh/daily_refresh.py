@@ -9,7 +9,7 @@ from sqlalchemy import func, select
 
 from clipband.catalogue.editing import publish_due_videos
 from clipband.catalogue.host_metadata import expire_stale_metadata
-from clipband.channels.following import list_followed_channels
+from clipband.channels.following import expire_stale_titles, list_followed_channels
 from clipband.channels.new_uploads import draft_new_uploads
 from clipband.database import Database
 from clipband.errors import ConflictError, NotFoundError, ServiceUnavailableError
@@ -55,6 +55,7 @@ async def refresh_catalogue(services: Services) -> RefreshSummary:
         channel_failures = await check_followed_channels(services)
         async with services.database.begin() as connection:
             await expire_stale_metadata(connection)
+            await expire_stale_titles(connection)
             await publish_due_videos(connection)
             return await build_summary(
                 connection,

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, File, Query, UploadFile
+from fastapi import APIRouter, File, Query
 from pydantic import Field
 
 from clipband.api.dependencies import AppServices, PathId, ReadConnection, Transaction
@@ -9,24 +9,18 @@ from clipband.catalogue.importing import ImportResult
 from clipband.catalogue.options import VideoOptions
 from clipband.catalogue.parameters import MAX_PAGE_NUMBER, MAX_PAGE_SIZE
 from clipband.catalogue.schemas import VideoStatus, VideoSummary
+from clipband.curators.api.request_fields import RequestFields
+from clipband.curators.api.video_form import UPLOAD_OPENAPI, VideoUpload
 from clipband.curators.uploads import receive_subtitles
-from clipband.schemas import ApiModel, StorableText, StorableTime
+from clipband.schemas import ApiModel, StorableTime
 from clipband.video_host.video_id import parse_video_id
 
 router = APIRouter(prefix="/videos", tags=["curator: videos"])
 
-# Without `explode`, the docs page joins a list's items with commas into one field.
-LIST_ENCODING = {name: {"explode": True} for name in ("skills", "topics", "playlists")}
-UPLOAD_OPENAPI = {"requestBody": {"content": {"multipart/form-data": {"encoding": LIST_ENCODING}}}}
 
-
-class VideoSource(ApiModel):
-    video: StorableText = Field(max_length=2000, description="A YouTube video URL or id.")
-    subtitles: UploadFile = Field(description="An SRT, WebVTT or SBV file of up to 5 MB.")
-
-
-class VideoUpload(VideoOptions, VideoSource):
-    pass
+class VideoFilter(RequestFields):
+    status: VideoStatus | None = None
+    page: int = Field(default=1, ge=1, le=MAX_PAGE_NUMBER)
 
 
 class VideoSchedule(ApiModel):
@@ -40,13 +34,11 @@ class VideoSummaryPage(ApiModel):
 
 @router.get("")
 async def list_videos(
-    connection: ReadConnection,
-    status: VideoStatus | None = None,
-    page: Annotated[int, Query(ge=1, le=MAX_PAGE_NUMBER)] = 1,
+    query: Annotated[VideoFilter, Query()], connection: ReadConnection
 ) -> VideoSummaryPage:
     """Lists videos in any status, 100 a page. Drafts are waiting for subtitles."""
     videos = await editing.list_videos(
-        connection, status, limit=MAX_PAGE_SIZE + 1, offset=(page - 1) * MAX_PAGE_SIZE
+        connection, query.status, limit=MAX_PAGE_SIZE + 1, offset=(query.page - 1) * MAX_PAGE_SIZE
     )
     return VideoSummaryPage(items=videos[:MAX_PAGE_SIZE], has_more=len(videos) > MAX_PAGE_SIZE)
 
