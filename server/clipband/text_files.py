@@ -1,5 +1,6 @@
 """Reads the text files that a curator supplies."""
 
+import math
 from pathlib import Path
 
 import charset_normalizer
@@ -7,6 +8,7 @@ import charset_normalizer
 from clipband.errors import InputTooLargeError, InvalidInputError
 
 BYTES_PER_MEGABYTE = 1024 * 1024
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 
 
 def read_file_head(path: Path, max_bytes: int) -> bytes:
@@ -23,9 +25,9 @@ def read_file_head(path: Path, max_bytes: int) -> bytes:
 def decode_text(content: bytes, max_bytes: int) -> str:
     if len(content) > max_bytes:
         raise InputTooLargeError(f"the file is larger than {max_bytes // BYTES_PER_MEGABYTE} MB")
-    match = charset_normalizer.from_bytes(
-        content, cp_isolation=["utf_8", "utf_16", "cp1252"]
-    ).best()
+    # The library's own ranking can prefer Windows-1252 for valid UTF-8 that mixes scripts.
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    match = max(matches, key=lambda match: match.multi_byte_usage, default=None)
     if match is None:
         raise InvalidInputError("the file is not text in UTF-8, UTF-16 or Windows-1252")
     return str(match)

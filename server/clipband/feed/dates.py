@@ -9,8 +9,8 @@ from dateutil import parser
 from clipband.catalogue.options import parse_publication_time
 from clipband.errors import InvalidInputError
 
-YEAR_FIRST_DATE = re.compile(r"\d{4}")
-NUMERIC_DATE = re.compile(r"\d+[-/. ] ?\d+[-/. ] ?\d+")
+YEAR_FIRST_DATE = re.compile(r"\d{4}\D|\d{8}")
+NUMERIC_DATE = re.compile(r"\d+[-/. ] ?\d+[-/. ] ?\d+|^\d{6}")
 # A date cell that is formatted as a number holds the days since SERIAL_DATE_EPOCH.
 SERIAL_DATE = re.compile(r"[4-6]\d{4}(?:[.,]\d+)?")
 SERIAL_DATE_EPOCH = datetime.fromisoformat("1899-12-30")

@@ -58,8 +58,11 @@ def parse_playlists(cell: str) -> list[str]:
 
 
 def parse_bands(cells: dict[Column, str]) -> tuple[float | None, float | None]:
-    text = cells[Column.BAND] or f"{cells[Column.BAND_MIN]}-{cells[Column.BAND_MAX]}"
-    if text == "-":
+    limits = [cell for cell in (cells[Column.BAND_MIN], cells[Column.BAND_MAX]) if cell]
+    if len(limits) == 1:
+        raise InvalidInputError("band min and band max must be given together")
+    text = cells[Column.BAND] or "-".join(limits)
+    if not text:
         return None, None
     if BAND_SAVED_AS_DATE.fullmatch(text):
         raise InvalidInputError(

@@ -86,9 +86,12 @@ def parse_table(text: str) -> Table:
     )
     headings = records[header_number]
     header = parse_header(headings)
-    rows = (
+    rows = [
         build_row(number, cells, header, len(headings))
         for number, cells in records.items()
         if number > header_number and cells != headings and not cells[0].startswith("# ")
-    )
-    return Table([row for row in rows if any(row.cells.values())], header.ignored_headings)
+    ]
+    rows = [row for row in rows if any(row.cells.values())]
+    if not rows:
+        raise InvalidInputError("the feed has no rows below its header")
+    return Table(rows, header.ignored_headings)

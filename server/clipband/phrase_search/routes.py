@@ -19,7 +19,7 @@ async def search_lines(
 ) -> LineMatchList:
     """Finds lines of listed videos that contain the words of `q`, adjacent and in order.
 
-    The lines are spread across videos. A search that times out without a match answers 503, so an
-    empty list always means that no line matches.
+    The lines are spread across videos. A search that times out answers 503, so an empty list
+    always means that no line matches.
     """
     return await queries.search_lines(connection, phrase, excluded_video_id)

@@ -6,6 +6,7 @@ a control character. Control characters are removed from the input, so text cann
 
 import html
 import re
+import unicodedata
 
 from clipband.subtitles.cues import TIMESTAMP, Cue, parse_timestamp
 
@@ -60,7 +61,7 @@ def convert_tags(text: str) -> str:
 
 def convert_markup(cue_text: str) -> str:
     """Return plain text and marks, with single spaces inside each row."""
-    text = INVISIBLE_CHARACTER.sub("", cue_text)
+    text = INVISIBLE_CHARACTER.sub("", unicodedata.normalize("NFC", cue_text))
     text = ROW_BREAK.sub("\n", STYLE_OVERRIDE.sub("", text)).replace("\\h", " ")
     if "<" in text:
         text = convert_tags(text)

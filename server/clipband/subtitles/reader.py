@@ -4,9 +4,9 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from pathlib import Path
 
-from clipband.errors import InvalidInputError
+from clipband.errors import InputTooLargeError, InvalidInputError
 from clipband.subtitles.clauses import split_clauses
-from clipband.subtitles.cues import parse_cues
+from clipband.subtitles.cues import Cue, parse_cues
 from clipband.subtitles.punctuation import has_speech
 from clipband.subtitles.schemas import TimedLine
 from clipband.subtitles.sentences import is_punctuated, split_sentences
@@ -15,6 +15,8 @@ from clipband.subtitles.timing import MAX_LINE_DURATION_MS, Word, build_timed_wo
 from clipband.text_files import BYTES_PER_MEGABYTE, decode_text, read_file_head
 
 MAX_SUBTITLE_BYTES = 5 * BYTES_PER_MEGABYTE
+MAX_CUE_LENGTH = 100_000
+MAX_WORD_COUNT = 750_000
 MAX_WORD_LENGTH = 500
 MAX_LINE_WORD_COUNT = 25
 # Without punctuation a boundary is an estimate, and a shorter line mixes fewer sentences.
@@ -39,6 +41,13 @@ def describe_invalid_timings(line_numbers: list[int]) -> str:
     return f"skipped each cue whose timing is invalid, at line {listed_numbers}{suffix}"
 
 
+def check_text_size(cues: list[Cue]) -> None:
+    if any(len(cue.text) > MAX_CUE_LENGTH for cue in cues):
+        raise InputTooLargeError(f"the subtitles have a cue above {MAX_CUE_LENGTH:,} characters")
+    if sum(len(cue.text.split()) for cue in cues) > MAX_WORD_COUNT:
+        raise InputTooLargeError(f"the subtitles have more than {MAX_WORD_COUNT:,} words")
+
+
 def build_lines(clauses: Iterable[list[Word]]) -> list[TimedLine]:
     lines: list[TimedLine] = []
     end_ms = 0
@@ -55,6 +64,7 @@ def build_lines(clauses: Iterable[list[Word]]) -> list[TimedLine]:
 def read_subtitles(content: bytes) -> Transcript:
     """Read SRT, WebVTT or SBV. The format and the encoding are taken from `content`."""
     parsed = parse_cues(decode_text(content, MAX_SUBTITLE_BYTES))
+    check_text_size(parsed.cues)
     warnings = []
     if parsed.invalid_timing_line_numbers:
         warnings.append(describe_invalid_timings(parsed.invalid_timing_line_numbers))
@@ -63,7 +73,7 @@ def read_subtitles(content: bytes) -> Transcript:
     if not words:
         raise InvalidInputError("; ".join(["the subtitles contain no speech", *warnings]))
     if any(len(word.text) > MAX_WORD_LENGTH for word in words):
-        raise InvalidInputError(f"the subtitles have a word above {MAX_WORD_LENGTH} characters")
+        raise InputTooLargeError(f"the subtitles have a word above {MAX_WORD_LENGTH} characters")
 
     has_punctuation = is_punctuated(words)
     if not has_punctuation:
