@@ -25,7 +25,9 @@ def parse_database_url(database_url: str) -> URL:
     return (
         make_url(database_url)
         .set(drivername="postgresql+psycopg")
-        .update_query_dict({"connect_timeout": str(CONNECT_TIMEOUT_SECONDS)})
+        .update_query_dict(
+            {"connect_timeout": str(CONNECT_TIMEOUT_SECONDS), "client_encoding": "utf8"}
+        )
     )
 
 

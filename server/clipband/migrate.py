@@ -30,7 +30,10 @@ def create_missing_database(url: URL) -> None:
             return
         quoted_name = connection.dialect.identifier_preparer.quote(str(url.database))
         try:
-            connection.exec_driver_sql(f"CREATE DATABASE {quoted_name}")
+            # A cluster that was initialized without a locale defaults to SQL_ASCII.
+            connection.exec_driver_sql(
+                f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0"
+            )
         except ProgrammingError as error:
             if not isinstance(error.orig, InsufficientPrivilege):
                 raise

@@ -3,8 +3,18 @@
 from datetime import UTC, datetime
 from typing import Annotated
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import (
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    StringConstraints,
+    WithJsonSchema,
+    model_validator,
+)
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Row, RowMapping
 
 # PostgreSQL text values cannot contain NUL.
 StorableText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
@@ -15,8 +25,28 @@ StorableTime = Annotated[
 ]
 
 
+def format_timestamp(time: datetime) -> str:
+    """Format like JavaScript's `toISOString`, so that the app can compare timestamps as text."""
+    return time.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+Timestamp = Annotated[
+    datetime,
+    PlainSerializer(format_timestamp, when_used="json"),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
+]
+
+
 class ApiModel(BaseModel):
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+
+    @model_validator(mode="before")
+    @classmethod
+    def convert_row(cls, value: object) -> object:
+        """Validation tries each alias first, and a database row is slow to report a missing key."""
+        if isinstance(value, Row):
+            return value._asdict()
+        return dict(value) if isinstance(value, RowMapping) else value
 
 
 class ErrorResponse(ApiModel):

@@ -12,6 +12,7 @@ from clipband.api.error_handlers import add_error_handlers
 from clipband.api.http_caching import HttpCachingMiddleware
 from clipband.banners import routes as banners
 from clipband.catalogue import routes as catalogue
+from clipband.catalogue.cache import CatalogueCache
 from clipband.catalogue.scheduler import run_scheduler
 from clipband.curators import routes as curators
 from clipband.dictionary import routes as dictionary
@@ -62,6 +63,7 @@ def create_app(open_services: ServicesFactory) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.change_listener = ChangeListener()
+    app.state.catalogue_cache = CatalogueCache()
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(HttpCachingMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)

@@ -7,6 +7,7 @@ from fastapi import Depends, Path
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from clipband.catalogue.cache import CatalogueCache
 from clipband.schemas import StorableText
 from clipband.services import Services
 
@@ -18,10 +19,18 @@ async def get_services(http_connection: HTTPConnection) -> Services:
     return services
 
 
+async def get_catalogue_cache(http_connection: HTTPConnection) -> CatalogueCache:
+    cache: CatalogueCache = http_connection.app.state.catalogue_cache
+    return cache
+
+
 AppServices = Annotated[Services, Depends(get_services)]
+AppCatalogueCache = Annotated[CatalogueCache, Depends(get_catalogue_cache)]
 
 
-async def open_read_connection(services: AppServices) -> AsyncIterator[AsyncConnection]:
+async def open_read_connection(http_connection: HTTPConnection) -> AsyncIterator[AsyncConnection]:
+    # A direct call saves resolving a nested dependency on every learner request.
+    services = await get_services(http_connection)
     async with services.database.connect() as connection:
         yield connection
 

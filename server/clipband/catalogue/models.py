@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import Computed, ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -12,8 +12,21 @@ class VideoRecord(Base):
 
     __tablename__ = "videos"
     __table_args__ = (
-        Index("ix_videos_listed", "published_at", "id", postgresql_where="is_listed"),
-        Index("ix_videos_category", "category", "published_at", "id", postgresql_where="is_listed"),
+        # The trailing columns let a scan apply those filters without reading the table.
+        Index(
+            "ix_videos_listed",
+            "published_at",
+            "id",
+            "category",
+            "band_min",
+            "band_max",
+            postgresql_where="is_listed",
+        ),
+        Index(
+            "ix_videos_short_substrings",
+            text("list_short_substrings(search_title)"),
+            postgresql_using="gin",
+        ),
         Index("ix_videos_status", "status", "published_at"),
         Index("ix_videos_tags", "skills", "topics", postgresql_using="gin"),
         Index(
@@ -55,9 +68,7 @@ class VideoRecord(Base):
     is_listed: Mapped[bool] = mapped_column(
         Computed("status = 'published' AND unavailable_reason IS NULL", persisted=True)
     )
-    search_title: Mapped[str] = mapped_column(
-        Computed("translate(lower(title), '‘’“”', '''''\"\"')", persisted=True)
-    )
+    search_title: Mapped[str] = mapped_column(Computed("normalize_title(title)", persisted=True))
 
 
 HAS_BEEN_PUBLISHED = VideoRecord.updated_at.is_not(None)

@@ -2,8 +2,10 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from clipband.api.dependencies import PathId, ReadConnection
+from clipband.api.dependencies import AppCatalogueCache, PathId, ReadConnection
+from clipband.api.responses import JsonTextResponse
 from clipband.catalogue import queries
+from clipband.catalogue.pages import get_catalogue_page_json
 from clipband.catalogue.parameters import CatalogueParameters
 from clipband.catalogue.schemas import CataloguePage, TopicList, Video
 from clipband.subtitles.schemas import SubtitleLineList
@@ -11,25 +13,26 @@ from clipband.subtitles.schemas import SubtitleLineList
 router = APIRouter(tags=["catalogue"])
 
 
-@router.get("/catalogue")
+@router.get("/catalogue", response_model=CataloguePage)
 async def get_catalogue(
     parameters: Annotated[CatalogueParameters, Query()], connection: ReadConnection
-) -> CataloguePage:
+) -> JsonTextResponse:
     """Lists videos, newest first. Filters combine with AND; an empty parameter is ignored."""
-    return await queries.get_catalogue_page(connection, parameters)
+    return JsonTextResponse(await get_catalogue_page_json(connection, parameters))
 
 
-@router.get("/videos/{id}")
-async def get_video(video_id: PathId, connection: ReadConnection) -> Video:
+@router.get("/videos/{id}", response_model=Video)
+async def get_video(video_id: PathId, connection: ReadConnection) -> JsonTextResponse:
     """A video that was published and is now withdrawn or unavailable has `embeddable=false`."""
-    return await queries.get_video(connection, video_id)
+    return JsonTextResponse(await queries.get_video_json(connection, video_id))
 
 
-@router.get("/videos/{id}/subtitles")
-async def get_subtitles(video_id: PathId, connection: ReadConnection) -> SubtitleLineList:
-    return SubtitleLineList(items=await queries.list_subtitle_lines(connection, video_id))
+@router.get("/videos/{id}/subtitles", response_model=SubtitleLineList)
+async def get_subtitles(video_id: PathId, connection: ReadConnection) -> JsonTextResponse:
+    return JsonTextResponse(await queries.get_subtitles_json(connection, video_id))
 
 
-@router.get("/topics")
-async def list_topics(connection: ReadConnection) -> TopicList:
-    return TopicList(items=await queries.list_topics(connection))
+@router.get("/topics", response_model=TopicList)
+async def list_topics(connection: ReadConnection, cache: AppCatalogueCache) -> JsonTextResponse:
+    """Lists the topics of the listed videos, in alphabetical order."""
+    return JsonTextResponse(await cache.get_json(connection, queries.list_topics))

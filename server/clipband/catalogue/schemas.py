@@ -1,7 +1,6 @@
-from datetime import datetime
 from enum import StrEnum
 
-from clipband.schemas import ApiModel
+from clipband.schemas import ApiModel, Timestamp
 
 
 class Category(StrEnum):
@@ -46,8 +45,8 @@ class Video(ApiModel):
     band_max: float
     topics: list[str]
     pace: Pace
-    published_at: datetime
-    updated_at: datetime
+    published_at: Timestamp
+    updated_at: Timestamp
     embeddable: bool
     made_for_kids: bool
     thumbnail_url: str
@@ -65,14 +64,14 @@ class VideoSummary(ApiModel):
     category: Category | None
     band_min: float | None
     band_max: float | None
-    published_at: datetime | None
+    published_at: Timestamp | None
 
 
 class CataloguePage(ApiModel):
     items: list[Video]
     page: int
     has_more: bool
-    latest_updated_at: datetime | None
+    latest_updated_at: Timestamp | None
 
 
 class TopicList(ApiModel):

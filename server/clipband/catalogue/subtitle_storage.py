@@ -12,6 +12,17 @@ from clipband.subtitles.schemas import TimedLine
 # The host rounds durations to seconds, and automatic captions outlast the last word.
 END_TOLERANCE_MS = 5_000
 
+SELECT_LINES = (
+    select(
+        SubtitleLineRecord.index,
+        SubtitleLineRecord.start_ms,
+        SubtitleLineRecord.end_ms,
+        SubtitleLineRecord.text,
+    )
+    .where(SubtitleLineRecord.video_id == bindparam("video_id"))
+    .order_by(SubtitleLineRecord.index)
+)
+
 # One statement with an array per column is several times faster than a statement per line.
 INSERT_LINES = insert(SubtitleLineRecord).from_select(
     ["video_id", "index", "start_ms", "end_ms", "text"],
@@ -37,17 +48,8 @@ def check_lines_fit_video(lines: Sequence[TimedLine], duration_sec: int) -> None
 
 
 async def load_lines(connection: AsyncConnection, video_id: str) -> list[TimedLine]:
-    result = await connection.execute(
-        select(
-            SubtitleLineRecord.index,
-            SubtitleLineRecord.start_ms,
-            SubtitleLineRecord.end_ms,
-            SubtitleLineRecord.text,
-        )
-        .where(SubtitleLineRecord.video_id == video_id)
-        .order_by(SubtitleLineRecord.index)
-    )
-    return [TimedLine.model_validate(row) for row in result.mappings()]
+    rows = await connection.execute(SELECT_LINES, {"video_id": video_id})
+    return [TimedLine.model_validate(row) for row in rows]
 
 
 async def save_lines(

@@ -7,13 +7,13 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from clipband.api.dependencies import AppServices
 from clipband.catalogue.changes import get_latest_updated_at
 from clipband.live_updates.listener import ChangeListener
-from clipband.schemas import ApiModel
+from clipband.schemas import ApiModel, Timestamp
 
 router = APIRouter(tags=["live_updates"])
 
 
 class CatalogueUpdate(ApiModel):
-    latest_updated_at: datetime
+    latest_updated_at: Timestamp
 
 
 async def send_updates(websocket: WebSocket, since: datetime | None) -> None:

@@ -1,11 +1,12 @@
-from sqlalchemy import ColumnElement, Select, func, select, true
+from sqlalchemy import ColumnElement, Select, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from clipband.catalogue.models import VideoRecord
 from clipband.catalogue.queries import VIDEO_COLUMNS
 from clipband.errors import NotFoundError
+from clipband.json_queries import build_json_array, select_json_text
 from clipband.playlists.models import PlaylistItemRecord, PlaylistRecord
-from clipband.playlists.schemas import Playlist, PlaylistDetail
+from clipband.playlists.schemas import Playlist, PlaylistList
 
 
 def select_playlists(video_condition: ColumnElement[bool]) -> Select[str, str, list[str]]:
@@ -21,32 +22,33 @@ def select_playlists(video_condition: ColumnElement[bool]) -> Select[str, str, l
     ).order_by(PlaylistRecord.position)
 
 
+PUBLIC_PLAYLISTS = select_playlists(VideoRecord.is_listed.expression)
+LISTED_VIDEOS = (
+    select(*VIDEO_COLUMNS)
+    .join(PlaylistItemRecord)
+    .where(PlaylistItemRecord.playlist_id == bindparam("playlist_id"), VideoRecord.is_listed)
+    .order_by(PlaylistItemRecord.position)
+)
+PLAYLIST_DETAIL_JSON = select_json_text(
+    PUBLIC_PLAYLISTS.add_columns(build_json_array(LISTED_VIDEOS).label("videos")).where(
+        PlaylistRecord.id == bindparam("playlist_id"), LISTED_VIDEOS.exists()
+    )
+)
+
+
 async def list_all_playlists(connection: AsyncConnection) -> list[Playlist]:
     """Return the playlists as curators see them, with videos of every status."""
     rows = await connection.execute(select_playlists(true()))
     return [Playlist.model_validate(row) for row in rows]
 
 
-async def list_public_playlists(connection: AsyncConnection) -> list[Playlist]:
-    rows = await connection.execute(select_playlists(VideoRecord.is_listed.expression))
-    return [Playlist.model_validate(row) for row in rows if row.video_ids]
+async def list_public_playlists(connection: AsyncConnection) -> PlaylistList:
+    rows = await connection.execute(PUBLIC_PLAYLISTS)
+    return PlaylistList(items=[row for row in rows if row.video_ids])
 
 
-async def get_public_playlist(connection: AsyncConnection, playlist_id: str) -> PlaylistDetail:
-    result = await connection.execute(
-        select(*VIDEO_COLUMNS, PlaylistRecord.title.label("playlist_title"))
-        .select_from(PlaylistRecord)
-        .join(PlaylistItemRecord)
-        .join(VideoRecord)
-        .where(PlaylistRecord.id == playlist_id, VideoRecord.is_listed)
-        .order_by(PlaylistItemRecord.position)
-    )
-    rows = result.all()
-    if not rows:
-        raise NotFoundError(f"playlist {playlist_id!r} does not exist")
-    return PlaylistDetail(
-        id=playlist_id,
-        title=rows[0].playlist_title,
-        video_ids=[row.id for row in rows],
-        videos=rows,
-    )
+async def get_public_playlist_json(connection: AsyncConnection, playlist_id: str) -> str:
+    json_text = await connection.scalar(PLAYLIST_DETAIL_JSON, {"playlist_id": playlist_id})
+    if json_text is None:
+        raise NotFoundError(f"playlist {playlist_id!r} does not exist or has no listed video")
+    return json_text

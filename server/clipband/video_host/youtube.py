@@ -121,7 +121,7 @@ class YouTubeVideoHost:
                 f"{self._settings.youtube_api_url.rstrip('/')}/{path}",
                 params=parameters,
                 # A header keeps the key out of the URL, which httpx and proxies log.
-                headers={"X-Goog-Api-Key": api_key.get_secret_value().strip().encode()},
+                headers={b"X-Goog-Api-Key": api_key.get_secret_value().strip().encode()},
                 timeout=REQUEST_TIMEOUT_SECONDS,
             )
         except httpx.HTTPError as error:

@@ -7,9 +7,27 @@ from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 revision = "0001"
 down_revision = None
 
+# Title search ignores letter case, accents and the style of apostrophes.
+NORMALIZE_TITLE = r"""
+    CREATE FUNCTION normalize_title(title text) RETURNS text IMMUTABLE PARALLEL SAFE
+    RETURN lower(
+        regexp_replace(normalize(replace(title, '’', ''''), NFD), '[\u0300-\u036f]', '', 'g')
+    )
+"""
+
+LIST_SHORT_SUBSTRINGS = """
+    CREATE FUNCTION list_short_substrings(title text) RETURNS text[] IMMUTABLE PARALLEL SAFE COST 5
+    RETURN ARRAY(
+        SELECT substr(title, start, size)
+        FROM generate_series(1, length(title)) AS start, generate_series(1, 2) AS size
+    )
+"""
+
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute(NORMALIZE_TITLE)
+    op.execute(LIST_SHORT_SUBSTRINGS)
     create_videos()
     create_subtitle_lines()
     create_playlists()
@@ -18,6 +36,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     for table_name in ("playlist_items", "playlists", "subtitle_lines", "videos"):
         op.drop_table(table_name)
+    op.execute("DROP FUNCTION list_short_substrings, normalize_title")
 
 
 def create_videos() -> None:
@@ -51,12 +70,22 @@ def create_videos() -> None:
         sa.Column(
             "search_title",
             sa.Text,
-            sa.Computed("translate(lower(title), '‘’“”', '''''\"\"')", persisted=True),
+            sa.Computed("normalize_title(title)", persisted=True),
             nullable=False,
         ),
-        sa.Index("ix_videos_listed", "published_at", "id", postgresql_where="is_listed"),
         sa.Index(
-            "ix_videos_category", "category", "published_at", "id", postgresql_where="is_listed"
+            "ix_videos_listed",
+            "published_at",
+            "id",
+            "category",
+            "band_min",
+            "band_max",
+            postgresql_where="is_listed",
+        ),
+        sa.Index(
+            "ix_videos_short_substrings",
+            sa.text("list_short_substrings(search_title)"),
+            postgresql_using="gin",
         ),
         sa.Index("ix_videos_status", "status", "published_at"),
         sa.Index("ix_videos_tags", "skills", "topics", postgresql_using="gin"),
