@@ -41,6 +41,7 @@ class Entry(NamedTuple):
         return SENSES_ADAPTER.validate_json(self.senses_json)
 
 
+SensesByHeadword = dict[tuple[str, PartOfSpeech], list[Sense]]
 EntriesByForm = dict[str, list[Entry]]
 FormsByEntry = dict[Entry, set[str]]
 

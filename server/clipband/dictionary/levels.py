@@ -10,6 +10,11 @@ LEVELS_PER_ZIPF_UNIT = 2
 MIN_FREQUENCY = 1e-8
 MAX_LEVELS_BELOW_FREQUENCY = 2.0
 MAX_LEVELS_ABOVE_FREQUENCY = 0.9
+# Orders the words within one level.
+FREQUENCY_WEIGHT = 0.2
+# The list derives from CEFR-J, which ends at B2. It rates most other words C2, even "shortcut".
+HIGHEST_RELIABLE_LEVEL = 4
+RARE_WORD_LEVEL_OFFSET = 0.3
 
 
 def convert_frequency_to_difficulty(frequency: float) -> float:
@@ -23,10 +28,13 @@ def estimate_difficulty(frequency: float, listed_level: float | None) -> float:
     difficulty = convert_frequency_to_difficulty(frequency)
     if listed_level is None:
         return difficulty
-    return min(
+    if listed_level > HIGHEST_RELIABLE_LEVEL:
+        listed_level = max(HIGHEST_RELIABLE_LEVEL, difficulty - RARE_WORD_LEVEL_OFFSET)
+    bounded_level = min(
         max(listed_level, difficulty - MAX_LEVELS_BELOW_FREQUENCY),
         difficulty + MAX_LEVELS_ABOVE_FREQUENCY,
     )
+    return bounded_level + (difficulty - bounded_level) * FREQUENCY_WEIGHT
 
 
 def get_cefr_level(difficulty: float) -> CefrLevel:

@@ -40,7 +40,7 @@ def build_response(entries: list[Entry], token: Token, line_stems: set[str]) -> 
             DictionarySense(
                 part_of_speech=entry.part_of_speech, meaning_en=sense.meaning, example=sense.example
             )
-            for sense, _ in rank_senses(entry, token, line_stems)[:sense_count]
+            for sense, _ in rank_senses(entry, token, line_stems, topic_stems=set())[:sense_count]
         )
     return DictionaryEntry(
         word=entries[0].word,

@@ -38,6 +38,7 @@ INFLECTED_FORM_FACTORS = Factors(noun=0.5, verb=0.25, adjective=0.05, adverb=0.0
 
 FACTORS_BY_PREVIOUS_WORDS = (
     (DETERMINERS, Factors(verb=0.01, adverb=0.2)),
+    ({"this"}, Factors(verb=0.3)),
     (MODALS, Factors(verb=50, adverb=10)),
     (SUBJECT_PRONOUNS, Factors(verb=30, adverb=10)),
     ({"to", "it", "which"}, Factors(verb=8)),

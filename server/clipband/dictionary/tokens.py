@@ -17,6 +17,7 @@ INTERVENING_ADVERBS = parse_word_set(
     "not never also just always often sometimes usually actually really simply even still then "
     "now only already easily quickly automatically"
 )
+SENTENCE_BOUNDARIES = frozenset(".!?:…")
 VERB_PARTICLES = parse_word_set("up down out off away")
 
 
@@ -29,6 +30,10 @@ class Token(NamedTuple):
     # A word or a punctuation mark; "." at either end of the line.
     previous_text: str
     next_text: str
+
+    @property
+    def is_name(self) -> bool:
+        return not self.is_lower_case and self.previous_text not in SENTENCE_BOUNDARIES
 
     @property
     def phrasal_form(self) -> str | None:

@@ -49,8 +49,9 @@ def choose_meaning(
 def build_candidate(index: TranscriptIndex, headword: str) -> Candidate:
     occurrences = index.occurrences_by_headword[headword]
     entry = choose_entry(occurrences)
+    uses = [occurrence for occurrence in occurrences if occurrence.entry == entry]
     meaning, probabilities = choose_meaning(
-        index, [occurrence for occurrence in occurrences if occurrence.entry == entry]
+        index, [use for use in uses if not use.token.is_name] or uses
     )
 
     def score_example(line_index: int) -> float:

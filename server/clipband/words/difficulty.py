@@ -1,5 +1,6 @@
 """Measures a transcript's speech rate and vocabulary level, and suggests a band range."""
 
+from collections import Counter
 from collections.abc import Sequence
 from itertools import pairwise
 
@@ -14,8 +15,10 @@ MIN_STEADY_WORDS_PER_MINUTE = 130
 MIN_FAST_WORDS_PER_MINUTE = 170
 # A longer gap between lines is music or action rather than a pause in speech.
 MAX_PAUSE_MS = 1000
-# A listener follows speech in which this share of the running words is known.
-COMPREHENSION_COVERAGE = 0.95
+# A listener can follow speech in which this share of the running words is unknown.
+TOLERATED_UNKNOWN_SHARE = 0.05
+# A word that a video keeps repeating becomes known from its context.
+MAX_UNKNOWN_OCCURRENCES = 3
 
 BAND_MIN_BY_VOCABULARY_LEVEL = {
     CefrLevel.A1: 4.0,
@@ -55,14 +58,16 @@ def measure_vocabulary_level(tokens: list[Token]) -> CefrLevel:
     # Importing here keeps wordfreq out of every process that imports no video.
     from wordfreq import word_frequency
 
-    # Names and numbers never occur in lower case.
-    vocabulary = {token.form for token in tokens if token.is_lower_case}
-    difficulties_by_form = {
-        form: convert_frequency_to_difficulty(word_frequency(form, "en", wordlist="small"))
-        for form in vocabulary
-    }
-    difficulties = sorted(difficulties_by_form.get(token.form, 1) for token in tokens) or [1]
-    return get_cefr_level(difficulties[int((len(difficulties) - 1) * COMPREHENSION_COVERAGE)])
+    # Names and numbers are not in lower case, and count as known.
+    counts_by_form = Counter(token.form for token in tokens if token.is_lower_case)
+    frequencies = sorted(
+        word_frequency(form, "en", wordlist="small")
+        for form, count in counts_by_form.items()
+        for _ in range(min(count, MAX_UNKNOWN_OCCURRENCES))
+    )
+    unknown_count = int(len(tokens) * TOLERATED_UNKNOWN_SHARE)
+    rarest_needed_frequency = min(frequencies[unknown_count:], default=1)
+    return get_cefr_level(convert_frequency_to_difficulty(rarest_needed_frequency))
 
 
 def measure_difficulty(lines: Sequence[TimedLine]) -> Difficulty:

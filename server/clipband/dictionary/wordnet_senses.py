@@ -1,30 +1,20 @@
-"""Builds each headword's senses from WordNet and from the supplement of everyday meanings."""
+"""Builds each headword's senses from WordNet's synsets."""
 
-import csv
 import re
 from collections import defaultdict
-from dataclasses import replace
-from functools import cache
-from pathlib import Path
 
-from wordfreq import zipf_frequency
-
-from clipband.dictionary.entries import Sense
+from clipband.dictionary.entries import Sense, SensesByHeadword
 from clipband.dictionary.function_words import FUNCTION_WORDS
 from clipband.dictionary.glosses import find_example, format_meaning
+from clipband.dictionary.keywords import extract_keywords
 from clipband.dictionary.offensive_senses import list_inoffensive_words
 from clipband.dictionary.schemas import PartOfSpeech
-from clipband.dictionary.tokens import VERB_PARTICLES, get_stem
+from clipband.dictionary.tokens import VERB_PARTICLES
 from clipband.dictionary.wordnet import Synset, Synsets
-
-SUPPLEMENT_PATH = Path(__file__).with_name("everyday_senses.tsv")
 
 # Names are capitalized in WordNet, so they do not match.
 WORD_PATTERN = re.compile(r"[a-z]+(?:['-]?[a-z])+")
 PHRASAL_VERB_PATTERN = re.compile(rf"[a-z]+ (?:{'|'.join(VERB_PARTICLES)})")
-KEYWORD_PATTERN = re.compile(r"[a-z]{3,}")
-# More frequent words, such as "make" and "people", occur with every sense.
-MAX_KEYWORD_ZIPF = 5.45
 
 TOPIC_POINTER = ";c"
 USAGE_POINTER = ";u"
@@ -36,22 +26,6 @@ INTRANSITIVE_FRAMES = frozenset({1, 2, 3, 4, 6, 7, 12, 13, 22, 23, 26, 27, 28, 2
 
 SPECIALIZED_SENSE_FACTOR = 0.5
 SECONDARY_SYNONYM_FACTOR = 0.6
-# The weights of a word's first and other supplement senses, relative to its WordNet total.
-FIRST_SUPPLEMENT_WEIGHT = 3
-OTHER_SUPPLEMENT_WEIGHT = 1.2
-
-SensesByHeadword = dict[tuple[str, PartOfSpeech], list[Sense]]
-
-
-@cache
-def get_keyword(word: str) -> str | None:
-    is_distinctive = word not in FUNCTION_WORDS and zipf_frequency(word, "en") < MAX_KEYWORD_ZIPF
-    return get_stem(word) if is_distinctive else None
-
-
-def extract_keywords(text: str, headword: str) -> list[str]:
-    keywords = set(filter(None, map(get_keyword, KEYWORD_PATTERN.findall(text.lower()))))
-    return sorted(keywords - {get_stem(headword.split()[0])})
 
 
 def list_related_words(synset: Synset, synsets: Synsets, *symbols: str) -> list[str]:
@@ -100,32 +74,6 @@ def is_headword(word: str, part_of_speech: PartOfSpeech) -> bool:
     return bool(is_phrasal_verb or WORD_PATTERN.fullmatch(word))
 
 
-def read_supplement() -> SensesByHeadword:
-    senses_by_headword = defaultdict(list)
-    with SUPPLEMENT_PATH.open(encoding="utf-8", newline="") as file:
-        for row in csv.DictReader(file, delimiter="\t", restval=""):
-            keywords = extract_keywords(f"{row['meaning']} {row['keywords']}", row["word"])
-            senses_by_headword[row["word"], PartOfSpeech(row["part_of_speech"])].append(
-                Sense(row["meaning"], keywords=keywords)
-            )
-    return senses_by_headword
-
-
-def merge_senses(supplement_senses: list[Sense], wordnet_senses: list[Sense]) -> list[Sense]:
-    """Rank `supplement_senses` first but keep the total weight, which ranks parts of speech."""
-    wordnet_weight = sum(sense.weight for sense in wordnet_senses)
-    shares = [
-        FIRST_SUPPLEMENT_WEIGHT,
-        *(OTHER_SUPPLEMENT_WEIGHT for _ in supplement_senses[1:]),
-        *(sense.weight / wordnet_weight for sense in wordnet_senses),
-    ]
-    scale = (wordnet_weight + FIRST_SUPPLEMENT_WEIGHT) / sum(shares)
-    return [
-        replace(sense, weight=round(share * scale, 3))
-        for sense, share in zip([*supplement_senses, *wordnet_senses], shares, strict=True)
-    ]
-
-
 def build_senses(synsets: Synsets) -> SensesByHeadword:
     senses_by_headword = defaultdict(list)
     for (part_of_speech, _), synset in synsets.items():
@@ -133,6 +81,4 @@ def build_senses(synsets: Synsets) -> SensesByHeadword:
         for word in list_inoffensive_words(synset, usage_labels):
             if is_headword(word, part_of_speech):
                 senses_by_headword[word, part_of_speech].append(build_sense(synset, synsets, word))
-    for headword, senses in read_supplement().items():
-        senses_by_headword[headword] = merge_senses(senses, senses_by_headword[headword])
     return dict(senses_by_headword)
