@@ -75,7 +75,7 @@ def list_context_factors(token: Token) -> list[Factors]:
     if token.previous_text in DETERMINERS or token.previous_text in PREPOSITIONS:
         # In a noun phrase, the last word is the noun and the words before it modify it.
         context_factors.append(Factors(adjective=3 if is_content_word(token.next_text) else 0.1))
-    if token.text.endswith("'s"):
+    if token.text.endswith("'s") or token.previous_text.isdigit():
         context_factors.append(Factors(noun=50))
     return context_factors
 

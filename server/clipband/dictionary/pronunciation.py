@@ -62,7 +62,9 @@ HETERONYMS = {
 def read_transcriptions(path: Path) -> Transcriptions:
     transcriptions = defaultdict(list)
     for word, transcription in RECORD_PATTERN.findall(path.read_text(encoding="latin-1")):
-        transcriptions[word.lower()].append(transcription)
+        # A variant with no primary stress is a weak form, heard only in fast speech.
+        if "1" in transcription:
+            transcriptions[word.lower()].append(transcription)
     if not transcriptions:
         raise InvalidInputError(f"{path} contains no CMU Pronouncing Dictionary records")
     return dict(transcriptions)
@@ -77,6 +79,8 @@ def count_onset_consonants(consonants: list[str]) -> int:
 
 
 def convert_to_ipa(transcription: str) -> str:
+    # Of two primary stresses with a syllable between them, the first is secondary: "navigation".
+    transcription = re.sub(r"1(?=\D*\d.*1)", "2", transcription)
     # Before a vowel, the r of an unstressed ER starts the next syllable: "əˈraɪv".
     phonemes = re.sub(r"ER0 (?=[AEIOU])", "AH0 R ", transcription).split()
     symbols = [

@@ -28,7 +28,8 @@ ENTRIES_QUERY = (
 async def find_entries(connection: AsyncConnection, forms: Iterable[str]) -> EntriesByForm:
     """Return the entries of each form. A form with no entry is absent from the result."""
     entries_by_form = defaultdict(list)
-    for form, *columns in await connection.execute(ENTRIES_QUERY, {"forms": list(forms)}):
+    result = await connection.execute(ENTRIES_QUERY, {"forms": list(forms)})
+    for form, *columns in result.all():
         entries_by_form[form].append(Entry(*columns))
     return dict(entries_by_form)
 

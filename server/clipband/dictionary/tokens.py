@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 from typing import NamedTuple
 
 from clipband.dictionary.function_words import FUNCTION_WORDS, parse_word_set
@@ -66,6 +67,7 @@ def split_tokens(line_text: str) -> list[Token]:
     return tokens
 
 
+@lru_cache(maxsize=10_000)
 def get_stem(word: str) -> str:
     """Return a prefix that related words share: "comput" for "computers" and "computing"."""
     return INFLECTION_SUFFIX_PATTERN.sub("", word)[:STEM_LENGTH]

@@ -41,7 +41,7 @@ def print_preview(preview: WordListPreview) -> None:
         typer.echo(f"{format_word(item)}\n    {item.example}")
     difficulty = preview.difficulty
     typer.echo(
-        f"\n{len(preview.items)} words. Speech: {difficulty.words_per_minute} words a minute "
+        f"\nWords: {len(preview.items)}. Speech: {difficulty.words_per_minute} words a minute "
         f"({difficulty.pace}). Vocabulary: {difficulty.vocabulary_level}. "
         f"Suggested band: {difficulty.band_min:g}-{difficulty.band_max:g}."
     )

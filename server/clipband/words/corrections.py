@@ -1,6 +1,6 @@
 """The curator's edits to a word list. Each function needs a connection in a transaction."""
 
-from typing import NamedTuple
+from dataclasses import dataclass
 
 from sqlalchemy import func
 from sqlalchemy.dialects.postgresql import insert
@@ -17,7 +17,8 @@ from clipband.words.schemas import VideoWord, WordCorrection
 from clipband.words.storage import list_video_words, write_word_list
 
 
-class CorrectionTarget(NamedTuple):
+@dataclass(frozen=True)
+class CorrectionTarget:
     video_id: str
     headword: str
     index: TranscriptIndex
