@@ -10,9 +10,9 @@ from clipband.api import health
 from clipband.api.body_limit import BodyLimitMiddleware
 from clipband.api.error_handlers import add_error_handlers
 from clipband.api.http_caching import HttpCachingMiddleware
+from clipband.api.listing_cache import ListingCacheMiddleware
 from clipband.banners import routes as banners
 from clipband.catalogue import routes as catalogue
-from clipband.catalogue.cache import CatalogueCache
 from clipband.catalogue.scheduler import run_scheduler
 from clipband.curators import routes as curators
 from clipband.dictionary import routes as dictionary
@@ -63,10 +63,11 @@ def create_app(open_services: ServicesFactory) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.change_listener = ChangeListener()
-    app.state.catalogue_cache = CatalogueCache()
+    # The last middleware is the outermost, so the cache stores compressed responses.
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(HttpCachingMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(ListingCacheMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

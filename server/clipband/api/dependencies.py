@@ -7,7 +7,6 @@ from fastapi import Depends, Path
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from clipband.catalogue.cache import CatalogueCache
 from clipband.schemas import StorableText
 from clipband.services import Services
 
@@ -19,13 +18,7 @@ async def get_services(http_connection: HTTPConnection) -> Services:
     return services
 
 
-async def get_catalogue_cache(http_connection: HTTPConnection) -> CatalogueCache:
-    cache: CatalogueCache = http_connection.app.state.catalogue_cache
-    return cache
-
-
 AppServices = Annotated[Services, Depends(get_services)]
-AppCatalogueCache = Annotated[CatalogueCache, Depends(get_catalogue_cache)]
 
 
 async def open_read_connection(http_connection: HTTPConnection) -> AsyncIterator[AsyncConnection]:

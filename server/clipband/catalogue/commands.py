@@ -17,7 +17,6 @@ from clipband.settings import Settings
 from clipband.subtitles.reader import read_subtitle_file
 
 TIME_HELP = "A date or time in PUBLICATION_TIME_ZONE, such as 2027-03-01 or 2027-03-01T08:00."
-SUBTITLES_HELP = "An SRT, WebVTT or SBV file."
 
 cli = typer.Typer(help="Add, schedule and withdraw videos.", no_args_is_help=True)
 
@@ -35,11 +34,6 @@ def print_videos(*videos: VideoSummary) -> None:
         typer.echo("  ".join(fields))
 
 
-def print_warnings(warnings: list[str]) -> None:
-    for warning in warnings:
-        typer.echo(f"Warning: {warning}", err=True)
-
-
 def split_values(option_values: list[str] | None) -> list[str]:
     """Make `--topic film,music` equal to `--topic film --topic music`."""
     values = ",".join(option_values or []).lower().split(",")
@@ -50,7 +44,7 @@ def split_values(option_values: list[str] | None) -> list[str]:
 def add_video(
     context: typer.Context,
     video_id: VideoArgument,
-    subtitles: Annotated[Path, typer.Option(help=SUBTITLES_HELP)],
+    subtitles: Annotated[Path, typer.Option(help="An SRT, WebVTT or SBV file.")],
     category: Annotated[Category, typer.Option(case_sensitive=False)],
     skill: Annotated[
         list[str] | None, typer.Option(help=f"Repeatable. One of: {', '.join(Skill)}.")
@@ -80,7 +74,8 @@ def add_video(
     result = run_with_services(
         context, lambda services: importing.add_video(services, video_id, transcript, options)
     )
-    print_warnings(result.warnings)
+    for warning in result.warnings:
+        typer.echo(f"Warning: {warning}", err=True)
     typer.echo(f"{result.outcome.capitalize()}, with {len(transcript.lines)} subtitle lines:")
     print_videos(result.video)
 
@@ -132,31 +127,3 @@ def restore_video(context: typer.Context, video_id: VideoArgument) -> None:
     print_videos(
         run_in_transaction(context, lambda connection: editing.restore_video(connection, video_id))
     )
-
-
-@cli.command("replace-subtitles", context_settings=ALLOW_LEADING_HYPHEN)
-def replace_subtitles(
-    context: typer.Context,
-    video_id: VideoArgument,
-    file: Annotated[Path, typer.Argument(help=SUBTITLES_HELP)],
-) -> None:
-    """Replace a video's subtitles, and rebuild its word list with the corrections kept."""
-    transcript = read_subtitle_file(file)
-    video = run_in_transaction(
-        context, lambda connection: editing.replace_subtitles(connection, video_id, transcript)
-    )
-    print_warnings(transcript.warnings)
-    typer.echo(f"{video.title} now has {len(transcript.lines)} subtitle lines.")
-
-
-@cli.command("shift-subtitles", context_settings=ALLOW_LEADING_HYPHEN)
-def shift_subtitles(
-    context: typer.Context,
-    video_id: VideoArgument,
-    offset_ms: Annotated[int, typer.Argument(help="Milliseconds; negative moves lines earlier.")],
-) -> None:
-    """Move all of a video's subtitles later or earlier."""
-    video = run_in_transaction(
-        context, lambda connection: editing.shift_subtitles(connection, video_id, offset_ms)
-    )
-    typer.echo(f"Shifted the subtitles of {video.title} by {offset_ms:+} ms.")

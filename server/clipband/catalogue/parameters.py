@@ -1,6 +1,6 @@
 """The query parameters of `GET /catalogue`."""
 
-from typing import Annotated, Any, Literal
+from typing import Annotated, Literal
 
 from pydantic import BaseModel, Field, StringConstraints, model_validator
 
@@ -34,9 +34,9 @@ class CatalogueParameters(BaseModel):
 
     @model_validator(mode="before")
     @classmethod
-    def normalize_values(cls, raw_values: dict[str, Any]) -> dict[str, str]:
+    def normalize_values(cls, raw_values: dict[str, str]) -> dict[str, str]:
         """Drop empty parameters, and allow for an unescaped `+`, which arrives as a space."""
-        values = {name: str(value).strip() for name, value in raw_values.items() if value}
+        values = {name: value.strip() for name, value in raw_values.items()}
         if "T" in values.get("since", ""):
             values["since"] = values["since"].replace(" ", "+")
         return {name: value for name, value in values.items() if value}

@@ -1,8 +1,7 @@
-from typing import Annotated
+from fastapi import APIRouter, Request
 
-from fastapi import APIRouter, Query
-
-from clipband.api.dependencies import AppCatalogueCache, PathId, ReadConnection
+from clipband.api.dependencies import PathId, ReadConnection
+from clipband.api.query_models import describe_query, parse_query
 from clipband.api.responses import JsonTextResponse
 from clipband.catalogue import queries
 from clipband.catalogue.pages import get_catalogue_page_json
@@ -13,11 +12,12 @@ from clipband.subtitles.schemas import SubtitleLineList
 router = APIRouter(tags=["catalogue"])
 
 
-@router.get("/catalogue", response_model=CataloguePage)
-async def get_catalogue(
-    parameters: Annotated[CatalogueParameters, Query()], connection: ReadConnection
-) -> JsonTextResponse:
+@router.get(
+    "/catalogue", response_model=CataloguePage, openapi_extra=describe_query(CatalogueParameters)
+)
+async def get_catalogue(request: Request, connection: ReadConnection) -> JsonTextResponse:
     """Lists videos, newest first. Filters combine with AND; an empty parameter is ignored."""
+    parameters = parse_query(request, CatalogueParameters)
     return JsonTextResponse(await get_catalogue_page_json(connection, parameters))
 
 
@@ -32,7 +32,7 @@ async def get_subtitles(video_id: PathId, connection: ReadConnection) -> JsonTex
     return JsonTextResponse(await queries.get_subtitles_json(connection, video_id))
 
 
-@router.get("/topics", response_model=TopicList)
-async def list_topics(connection: ReadConnection, cache: AppCatalogueCache) -> JsonTextResponse:
+@router.get("/topics")
+async def list_topics(connection: ReadConnection) -> TopicList:
     """Lists the topics of the listed videos, in alphabetical order."""
-    return JsonTextResponse(await cache.get_json(connection, queries.list_topics))
+    return await queries.list_topics(connection)

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from clipband.api.dependencies import AppCatalogueCache, PathId, ReadConnection
+from clipband.api.dependencies import PathId, ReadConnection
 from clipband.api.responses import JsonTextResponse
 from clipband.playlists import queries
 from clipband.playlists.schemas import PlaylistDetail, PlaylistList
@@ -8,10 +8,10 @@ from clipband.playlists.schemas import PlaylistDetail, PlaylistList
 router = APIRouter(tags=["playlists"])
 
 
-@router.get("/playlists", response_model=PlaylistList)
-async def list_playlists(connection: ReadConnection, cache: AppCatalogueCache) -> JsonTextResponse:
+@router.get("/playlists")
+async def list_playlists(connection: ReadConnection) -> PlaylistList:
     """Lists the playlists that have a listed video, in the curator's order."""
-    return JsonTextResponse(await cache.get_json(connection, queries.list_public_playlists))
+    return await queries.list_public_playlists(connection)
 
 
 @router.get("/playlists/{id}", response_model=PlaylistDetail)
