@@ -20,9 +20,8 @@ from sqlalchemy import Row, RowMapping
 StorableText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 
 # Near the years 1 and 9999, a conversion between time zones overflows `datetime`.
-StorableTime = Annotated[
-    AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
-]
+TIME_BOUNDS = Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
+StorableTime = Annotated[AwareDatetime, TIME_BOUNDS]
 
 
 def format_timestamp(time: datetime) -> str:

@@ -7,11 +7,10 @@ has seen a value has also seen every smaller one.
 from collections.abc import Iterable
 from datetime import datetime, timedelta
 
-from sqlalchemy import Text, any_, func, literal, or_, select, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import func, literal, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from clipband.catalogue.models import HAS_BEEN_PUBLISHED, VideoRecord
+from clipband.catalogue.models import HAS_BEEN_PUBLISHED, VideoRecord, has_id_in
 
 CHANGE_CHANNEL = "catalogue_changes"
 CATALOGUE_LOCK_KEY = 7_001
@@ -34,7 +33,7 @@ async def mark_videos_changed(connection: AsyncConnection, video_ids: Iterable[s
     await lock_catalogue(connection)
     changed = (
         select(VideoRecord.id, func.row_number().over().label("number"))
-        .where(VideoRecord.id == any_(literal(list(video_ids), ARRAY(Text))))
+        .where(has_id_in(video_ids))
         .where(or_(HAS_BEEN_PUBLISHED, VideoRecord.is_listed))
         .subquery()
     )

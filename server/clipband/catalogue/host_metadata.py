@@ -7,7 +7,7 @@ from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from clipband.catalogue.changes import lock_catalogue, mark_videos_changed
-from clipband.catalogue.models import VideoRecord
+from clipband.catalogue.models import VideoRecord, has_id_in
 from clipband.catalogue.records import update_matching_videos
 from clipband.catalogue.schemas import VideoSummary
 from clipband.video_host.host import HostVideo
@@ -40,33 +40,26 @@ def build_host_values(host_video: HostVideo | None) -> dict[str, object]:
 
 async def apply_host_videos(
     connection: AsyncConnection, requested_ids: Sequence[str], host_videos: Mapping[str, HostVideo]
-) -> list[tuple[VideoSummary, VideoSummary]]:
+) -> None:
     """Apply a successful `fetch_videos` reply, in which a missing id means a removed video.
 
-    Return each changed video before and after the change. The others keep their `updated_at`.
+    Videos whose metadata is unchanged keep their `updated_at`.
     """
     await lock_catalogue(connection)
-    stored_rows = await connection.execute(
-        select(VideoRecord).where(VideoRecord.id.in_(requested_ids))
-    )
-    changes = []
+    stored_rows = await connection.execute(select(VideoRecord).where(has_id_in(requested_ids)))
+    changed_ids = []
     for stored in stored_rows.mappings():
         values = build_host_values(host_videos.get(stored["id"]))
-        if all(stored[name] == value for name, value in values.items()):
-            continue
-        await connection.execute(
-            update(VideoRecord).where(VideoRecord.id == stored["id"]).values(values)
-        )
-        changes.append(
-            (VideoSummary.model_validate(stored), VideoSummary.model_validate({**stored, **values}))
-        )
+        if any(stored[name] != value for name, value in values.items()):
+            await connection.execute(
+                update(VideoRecord).where(VideoRecord.id == stored["id"]).values(values)
+            )
+            changed_ids.append(stored["id"])
     await connection.execute(
-        update(VideoRecord)
-        .where(VideoRecord.id.in_(list(host_videos)))
-        .values(metadata_refreshed_at=func.now())
+        update(VideoRecord).where(has_id_in(host_videos)).values(metadata_refreshed_at=func.now())
     )
-    await mark_videos_changed(connection, [after.id for _, after in changes])
-    return changes
+    if changed_ids:
+        await mark_videos_changed(connection, changed_ids)
 
 
 async def expire_stale_metadata(connection: AsyncConnection) -> list[VideoSummary]:

@@ -1,7 +1,8 @@
+from collections.abc import Iterable
 from datetime import datetime
 
-from sqlalchemy import Computed, ForeignKey, Index, text
-from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy import ColumnElement, Computed, ForeignKey, Index, Text, any_, literal, text
+from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clipband.database import Base
@@ -72,6 +73,11 @@ class VideoRecord(Base):
 
 
 HAS_BEEN_PUBLISHED = VideoRecord.updated_at.is_not(None)
+
+
+def has_id_in(video_ids: Iterable[str]) -> ColumnElement[bool]:
+    """Bind the ids as one array, because a statement takes at most 65,535 parameters."""
+    return VideoRecord.id == any_(literal(list(video_ids), ARRAY(Text)))
 
 
 class SubtitleLineRecord(Base):

@@ -1,20 +1,25 @@
 """The query parameters of `GET /catalogue`."""
 
+from datetime import UTC, datetime
 from typing import Annotated, Literal
 
-from pydantic import BaseModel, Field, StringConstraints, model_validator
+from pydantic import AfterValidator, BaseModel, Field, StringConstraints, model_validator
 
 from clipband.catalogue.options import Topic
 from clipband.catalogue.schemas import Category, Skill
-from clipband.schemas import StorableText, StorableTime
+from clipband.schemas import TIME_BOUNDS, StorableText
 
 MAX_PAGE_NUMBER = 100_000
 MAX_PAGE_SIZE = 100
 MAX_SEARCH_LENGTH = 200
 
 
+def default_to_utc(time: datetime) -> datetime:
+    return time if time.tzinfo else time.replace(tzinfo=UTC)
+
+
 class CatalogueParameters(BaseModel):
-    since: StorableTime | None = Field(
+    since: Annotated[datetime, TIME_BOUNDS, AfterValidator(default_to_utc)] | None = Field(
         default=None,
         description="Return the videos changed after this time, including hidden ones, most "
         "recently changed first. After the last page, store the first page's `latestUpdatedAt`.",

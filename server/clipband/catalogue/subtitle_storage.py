@@ -1,5 +1,4 @@
 from collections.abc import Sequence
-from datetime import timedelta
 
 from sqlalchemy import Integer, Text, bindparam, delete, func, insert, select
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -36,14 +35,18 @@ INSERT_LINES = insert(SubtitleLineRecord).from_select(
 )
 
 
+def format_duration(duration_ms: int) -> str:
+    minutes, seconds = divmod(duration_ms // 1000, 60)
+    return f"{minutes // 60}:{minutes % 60:02}:{seconds:02}"
+
+
 def check_lines_fit_video(lines: Sequence[TimedLine], duration_sec: int) -> None:
     duration_ms = duration_sec * 1000
     last_line = lines[-1]
     if last_line.start_ms >= duration_ms or last_line.end_ms > duration_ms + END_TOLERANCE_MS:
         raise InvalidInputError(
             "the subtitles run past the video's end: the last line ends at "
-            f"{timedelta(seconds=last_line.end_ms // 1000)}, and the video at "
-            f"{timedelta(seconds=duration_sec)}"
+            f"{format_duration(last_line.end_ms)}, and the video at {format_duration(duration_ms)}"
         )
 
 

@@ -3,16 +3,20 @@
 from collections.abc import Sequence
 from uuid import uuid4
 
-from pydantic import TypeAdapter
+from pydantic import BaseModel
 from sqlalchemy import delete, func, insert, or_, select, true, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from clipband.catalogue.changes import lock_catalogue, mark_videos_changed
-from clipband.catalogue.models import VideoRecord
+from clipband.catalogue.models import VideoRecord, has_id_in
 from clipband.errors import ConflictError, NotFoundError
 from clipband.playlists.models import PlaylistItemRecord, PlaylistRecord
 from clipband.playlists.queries import select_playlists
 from clipband.playlists.schemas import Playlist, PlaylistTitle
+
+
+class TitleInput(BaseModel):
+    title: PlaylistTitle
 
 
 async def find_playlist(connection: AsyncConnection, id_or_title: str) -> Playlist | None:
@@ -34,7 +38,7 @@ async def get_playlist(connection: AsyncConnection, id_or_title: str) -> Playlis
 
 
 async def validate_title(connection: AsyncConnection, playlist_id: str, title: str) -> str:
-    valid_title: str = TypeAdapter(PlaylistTitle).validate_python(title)
+    valid_title = TitleInput(title=title).title
     existing = await find_playlist(connection, valid_title)
     if existing and existing.id != playlist_id:
         raise ConflictError(f"a playlist titled {existing.title!r} already exists")
@@ -74,9 +78,7 @@ async def set_playlist_videos(
     unique_ids = list(dict.fromkeys(video_ids))
     if unique_ids == playlist.video_ids:
         return playlist
-    known_ids = await connection.scalars(
-        select(VideoRecord.id).where(VideoRecord.id.in_(unique_ids))
-    )
+    known_ids = await connection.scalars(select(VideoRecord.id).where(has_id_in(unique_ids)))
     if unknown_ids := set(unique_ids).difference(known_ids):
         raise NotFoundError(f"videos not in the catalogue: {', '.join(sorted(unknown_ids))}")
 

@@ -70,9 +70,7 @@ class YouTubeVideoHost:
             response = await self._fetch_list("videos", parameters, ListResponse[VideoResource])
             # Callers hide every video that is absent from the result.
             if len(response.items) < response.total_results or response.next_page_token:
-                raise ServiceUnavailableError(
-                    f"YouTube returned {len(response.items)} of {response.total_results} videos"
-                )
+                raise ServiceUnavailableError("YouTube's videos response is incomplete")
             host_videos.update({video.id: build_host_video(video) for video in response.items})
         return host_videos
 

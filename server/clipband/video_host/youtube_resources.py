@@ -1,5 +1,6 @@
 """The parts of YouTube Data API v3 responses that Clipband reads."""
 
+import re
 from datetime import timedelta
 from typing import Annotated, Generic, TypeVar
 
@@ -9,8 +10,8 @@ from clipband.video_host.host import PlaybackRestriction
 
 Resource = TypeVar("Resource")
 
-# PostgreSQL text values cannot contain NUL.
-HostText = Annotated[str, AfterValidator(lambda text: text.replace("\x00", ""))]
+# PostgreSQL cannot store NUL, and other control characters would act on the curator's terminal.
+HostText = Annotated[str, AfterValidator(lambda text: re.sub(r"[\x00-\x1f\x7f-\x9f]+", " ", text))]
 
 
 class ListResponse(BaseModel, Generic[Resource]):
