@@ -41,7 +41,7 @@ def run_add(
         datetime | None,
         typer.Option(formats=DATE_FORMATS, help="The first day.", show_default="today"),
     ] = None,
-    image: Annotated[str | None, typer.Option(help="The https URL of a square image.")] = None,
+    image: Annotated[str | None, typer.Option(help="The https URL of an image.")] = None,
 ) -> None:
     """Add a banner. Its days are in PUBLICATION_TIME_ZONE."""
 

@@ -31,7 +31,10 @@ async def hash_password(password: str) -> str:
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
-    """For a `password_hash` of None, passlib verifies a dummy hash, which takes equally long."""
     if not is_valid_password(password):
+        return False
+    if password_hash is None:
+        # Hashing takes as long as verifying, so the response time reveals no missing account.
+        await hash_password(password)
         return False
     return bool(await asyncio.to_thread(PASSWORD_CONTEXT.verify, password, password_hash))

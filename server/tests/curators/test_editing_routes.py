@@ -51,6 +51,14 @@ async def test_scheduling_without_a_time_publishes_now(curator_client, create_vi
     assert await list_field(curator_client, "/catalogue", "id") == ["video000001"]
 
 
+async def test_scheduling_for_a_later_date_unlists_the_video(curator_client, create_video):
+    path = f"/curator/videos/{await create_video()}/schedule"
+
+    await curator_client.post(path, json={"publishedAt": "2099-01-01"})
+
+    assert await list_field(curator_client, "/catalogue", "id") == []
+
+
 async def test_shift_moves_the_lines_of_a_scheduled_video(curator_client, create_video):
     path = f"/curator/videos/{await create_video(status='scheduled')}/subtitles"
 

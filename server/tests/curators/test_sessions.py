@@ -13,6 +13,18 @@ async def get_session_status(client):
     return (await client.get("/curator/videos")).status_code
 
 
+@pytest.fixture
+def start_production_api(monkeypatch, database_url):
+    async def start_production_api(secret):
+        monkeypatch.setenv("DATABASE_URL", database_url)
+        monkeypatch.setenv("JWT_SECRET", secret)
+        app = create_production_app()
+        async with app.router.lifespan_context(app):
+            return app.state.services
+
+    return start_production_api
+
+
 def sign_token_again(client, secret, **claim_overrides):
     token = client.headers["Authorization"].removeprefix("Bearer ")
     claims = jwt.decode(token, options={"verify_signature": False}) | claim_overrides
@@ -92,14 +104,12 @@ async def test_logging_out_ends_the_session(curator_client):
         ("5d1e8b3a9c7f2046", "is shorter than 32 characters"),
     ],
 )
-def test_production_api_refuses_a_weak_secret(monkeypatch, secret, expected_cause):
-    monkeypatch.setenv("JWT_SECRET", secret)
-
+async def test_production_api_refuses_a_weak_secret(start_production_api, secret, expected_cause):
     with pytest.raises(WeakSecretError, match=f"^JWT_SECRET {expected_cause};"):
-        create_production_app()
+        await start_production_api(secret)
 
 
-def test_production_api_accepts_a_random_secret(monkeypatch):
-    monkeypatch.setenv("JWT_SECRET", OTHER_SECRET)
+async def test_production_api_starts_with_a_random_secret(start_production_api):
+    services = await start_production_api(OTHER_SECRET)
 
-    assert create_production_app().title == "Clipband API"
+    assert services.settings.jwt_secret.get_secret_value() == OTHER_SECRET

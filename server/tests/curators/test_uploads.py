@@ -1,4 +1,5 @@
 import re
+from datetime import UTC, datetime
 
 import pytest
 
@@ -64,6 +65,27 @@ async def test_future_publication_time_schedules_the_video(upload_video):
     response = await upload_video(publishedAt="2099-01-01T08:00:00+07:00")
 
     assert response.json()["video"]["status"] == "scheduled"
+
+
+async def test_publication_date_is_in_the_publication_time_zone(upload_video, settings):
+    settings.publication_time_zone = "Asia/Tokyo"
+
+    video = (await upload_video(publishedAt="2099-01-02")).json()["video"]
+
+    assert datetime.fromisoformat(video["publishedAt"]) == datetime(2099, 1, 1, 15, tzinfo=UTC)
+
+
+async def test_comma_separates_topics(client, upload_video):
+    await upload_video(topics="Film, music")
+
+    assert (await client.get("/topics")).json()["items"] == ["film", "music"]
+
+
+async def test_misspelt_field_is_rejected_by_name(upload_video):
+    response = await upload_video(publishAt="2099-01-01")
+
+    assert response.status_code == 422
+    assert "publishAt" in response.json()["message"]
 
 
 async def test_repeated_upload_is_reported_as_unchanged(upload_video):

@@ -3,13 +3,10 @@
 import asyncio
 import json
 import os
-import socket
 import sys
-from contextlib import asynccontextmanager
 from uuid import uuid4
 
 import pytest
-import uvicorn
 from celery.schedules import crontab
 from fastapi import FastAPI
 from redis import Redis
@@ -17,6 +14,7 @@ from websockets.asyncio.client import connect
 
 from clipband.refresh.celery_app import REFRESH_TASK_NAME, create_celery_app
 from clipband.settings import Settings
+from tests.fixtures.application import serve_app
 
 TIMEOUT_SECONDS = 60
 WORKER_SETTING_NAMES = (
@@ -28,19 +26,6 @@ WORKER_SETTING_NAMES = (
     "smtp_starttls",
     "mail_from",
 )
-
-
-@asynccontextmanager
-async def serve_app(app):
-    """Serve `app` with its lifespan on a loopback port, and yield `host:port`."""
-    server = uvicorn.Server(uvicorn.Config(app, log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        task = asyncio.create_task(server.serve([listener]))
-        try:
-            yield f"127.0.0.1:{listener.getsockname()[1]}"
-        finally:
-            server.should_exit = True
-            await task
 
 
 @pytest.fixture
@@ -84,14 +69,13 @@ async def worker(settings, celery_client, inbox, empty_host_url):
 
 @pytest.mark.usefixtures("worker", "curator_email")
 async def test_refresh_hides_a_removed_video_and_notifies_apps_and_curators(
-    app, client, celery_client, inbox, create_video
+    server_address, client, celery_client, inbox, create_video
 ):
     video_id = await create_video(title="Old tips")
 
     async with (
         asyncio.timeout(TIMEOUT_SECONDS),
-        serve_app(app) as address,
-        connect(f"ws://{address}/catalogue/updates", proxy=None) as websocket,
+        connect(f"ws://{server_address}/catalogue/updates", proxy=None) as websocket,
     ):
         celery_client.send_task(REFRESH_TASK_NAME)
         update = json.loads(await websocket.recv())

@@ -1,17 +1,26 @@
 """The multipart form that adds a video, and how the docs page presents it."""
 
-from typing import Any
+from typing import Annotated, Any
 
 from fastapi import UploadFile
-from pydantic import ConfigDict, Field
+from pydantic import ConfigDict, Field, field_validator
 
-from clipband.catalogue.options import VideoOptions
+from clipband.catalogue.options import VideoOptions, parse_publication_time
 from clipband.curators.api.request_fields import RequestFields
 from clipband.schemas import StorableText
 
 # Without `explode`, the docs page joins a list's items with commas into one field.
 LIST_ENCODING = {name: {"explode": True} for name in ("skills", "topics", "playlists")}
 UPLOAD_OPENAPI = {"requestBody": {"content": {"multipart/form-data": {"encoding": LIST_ENCODING}}}}
+
+PublicationTimeText = Annotated[
+    StorableText | None,
+    Field(
+        min_length=1,
+        description="A date or time, such as 2030-03-01 or 2030-03-01T08:00. Without an offset, "
+        "it is in the server's publication time zone. Without a value, it is now.",
+    ),
+]
 
 
 def add_empty_examples(schema: dict[str, Any]) -> None:
@@ -26,4 +35,19 @@ class VideoSource(RequestFields):
 
 
 class VideoUpload(VideoOptions, VideoSource):
-    model_config = ConfigDict(json_schema_extra=add_empty_examples)
+    # A misspelt `publishedAt` must not publish the video now.
+    model_config = ConfigDict(extra="forbid", json_schema_extra=add_empty_examples)
+
+    # It stays text until `build_options` knows the time zone.
+    published_at: PublicationTimeText = None  # type: ignore[assignment]
+
+    @field_validator("skills", "topics", mode="before")
+    @classmethod
+    def split_commas(cls, values: list[object]) -> list[str]:
+        """Make `topics=film,music` equal to two fields, as in the command."""
+        items = (item.strip().lower() for value in values for item in str(value).split(","))
+        return [item for item in items if item]
+
+    def build_options(self, time_zone: str) -> VideoOptions:
+        published_at = self.published_at and parse_publication_time(self.published_at, time_zone)
+        return VideoOptions.model_validate({**dict(self), "published_at": published_at})

@@ -6,13 +6,13 @@ from pydantic import Field
 from clipband.api.dependencies import AppServices, PathId, ReadConnection, Transaction
 from clipband.catalogue import editing, importing
 from clipband.catalogue.importing import ImportResult
-from clipband.catalogue.options import VideoOptions
+from clipband.catalogue.options import parse_publication_time
 from clipband.catalogue.parameters import MAX_PAGE_NUMBER, MAX_PAGE_SIZE
 from clipband.catalogue.schemas import VideoStatus, VideoSummary
 from clipband.curators.api.request_fields import RequestFields
-from clipband.curators.api.video_form import UPLOAD_OPENAPI, VideoUpload
+from clipband.curators.api.video_form import UPLOAD_OPENAPI, PublicationTimeText, VideoUpload
 from clipband.curators.uploads import receive_subtitles
-from clipband.schemas import ApiModel, StorableTime
+from clipband.schemas import ApiModel
 from clipband.video_host.video_id import parse_video_id
 
 router = APIRouter(prefix="/videos", tags=["curator: videos"])
@@ -24,7 +24,7 @@ class VideoFilter(RequestFields):
 
 
 class VideoSchedule(ApiModel):
-    published_at: StorableTime | None = Field(description="null publishes the video now.")
+    published_at: PublicationTimeText
 
 
 class VideoSummaryPage(ApiModel):
@@ -47,7 +47,7 @@ async def list_videos(
 async def add_video(form: Annotated[VideoUpload, File()], services: AppServices) -> ImportResult:
     """Adds a video, completes a draft or updates a video. A repeated request changes nothing."""
     video_id = parse_video_id(form.video)
-    options = VideoOptions.model_validate(dict(form))
+    options = form.build_options(services.settings.publication_time_zone)
     upload_directory = services.settings.upload_directory
     async with receive_subtitles(form.subtitles, video_id, upload_directory) as transcript:
         return await importing.add_video(services, video_id, transcript, options)
@@ -55,9 +55,11 @@ async def add_video(form: Annotated[VideoUpload, File()], services: AppServices)
 
 @router.post("/{id}/schedule")
 async def schedule_video(
-    video_id: PathId, schedule: VideoSchedule, connection: Transaction
+    video_id: PathId, schedule: VideoSchedule, connection: Transaction, services: AppServices
 ) -> VideoSummary:
-    return await editing.schedule_video(connection, video_id, schedule.published_at)
+    time_text, time_zone = schedule.published_at, services.settings.publication_time_zone
+    published_at = parse_publication_time(time_text, time_zone) if time_text else None
+    return await editing.schedule_video(connection, video_id, published_at)
 
 
 @router.post("/{id}/withdraw")
