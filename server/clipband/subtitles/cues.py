@@ -9,7 +9,9 @@ import re
 from dataclasses import dataclass
 from itertools import pairwise
 
-from clipband.errors import InvalidInputError
+from clipband.errors import InputTooLargeError, InvalidInputError
+
+MAX_CUE_COUNT = 100_000
 
 TIMESTAMP = r"(?:\d{1,2}:)?\d{1,3}:\d{1,2}(?:[.,:]\d{1,6})?"
 TIMESTAMP_FIELDS = re.compile(r"(?:(\d+):)?(\d+):(\d+)(?:[.,:](\d+))?")
@@ -18,7 +20,7 @@ SBV_TIMING = re.compile(
     r"(\d{1,2}:\d\d?:\d\d?(?:\.\d{1,6})?), ?(\d{1,2}:\d\d?:\d\d?(?:\.\d{1,6})?)"
 )
 # Also matches a damaged timing line, which must not be mistaken for speech.
-TIMING_LINE_START = re.compile(r"-?\w{1,9}:\S{1,20}\s*[-–—]{1,3} ?>|\d+:\d\d?:\d\d?[.,]\d")
+TIMING_LINE_START = re.compile(r"-?\w{1,9}:\S{1,20}\s*(?:--+|[–—]) ?>|\d+:\d\d?:\d\d?[.,]\d")
 LINE_BREAK = re.compile(r"\r{0,2}\n|\r")
 METADATA_BLOCK_START = re.compile(r"(?:NOTE|WEBVTT)(?:\s|$)|(?:STYLE|REGION)$")
 
@@ -89,6 +91,9 @@ def parse_cues(text: str) -> ParsedCues:
             "the file is not SRT, WebVTT or SBV subtitles: it has no timing line such as "
             "00:00:01,000 --> 00:00:03,500"
         )
+
+    if len(timing_indexes) > MAX_CUE_COUNT:
+        raise InputTooLargeError(f"the subtitles have more than {MAX_CUE_COUNT:,} cues")
 
     has_cue_numbers = get_last_text_line(lines[: timing_indexes[0]]).isdecimal()
     # YouTube writes a styled cue twice, once for its shadow. The key drops such exact copies.

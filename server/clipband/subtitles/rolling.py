@@ -18,17 +18,20 @@ def count_carried_rows(previous_rows: list[str], rows: list[str]) -> int:
     return 0
 
 
+def is_transition(cue: Cue) -> bool:
+    return 0 < cue.end_ms - cue.start_ms <= MAX_TRANSITION_MS
+
+
 def is_rolling(cues: list[Cue], carried_row_counts: list[int]) -> bool:
     """Judge the whole file, because one repeated row can be repeated speech."""
-    multi_row_count = scrolled_count = 0
-    has_transition = False
-    for cue, carried_row_count in zip(cues, carried_row_counts, strict=True):
-        if "\n" in cue.text.strip():
-            multi_row_count += 1
-            scrolled_count += carried_row_count > 0
-        if carried_row_count and cue.end_ms - cue.start_ms <= MAX_TRANSITION_MS:
-            has_transition = True
-    return scrolled_count * 2 >= multi_row_count and (has_transition or scrolled_count >= 2)
+    scroll_flags = [
+        row_count > 0
+        for cue, row_count in zip(cues, carried_row_counts, strict=True)
+        if "\n" in cue.text.strip()
+    ]
+    is_automatic = has_word_times(cues) or any(map(is_transition, cues))
+    min_scroll_count = 1 if is_automatic else 2
+    return sum(scroll_flags) >= max(min_scroll_count, len(scroll_flags) / 2)
 
 
 def remove_untimed_rows(text: str, row_count: int) -> str:
@@ -40,10 +43,10 @@ def remove_untimed_rows(text: str, row_count: int) -> str:
 def remove_carried_rows(cues: list[Cue]) -> list[Cue]:
     rows_by_cue = [[remove_marks(row) for row in cue.text.split("\n")] for cue in cues]
     carried_row_counts = [count_carried_rows(*pair) for pair in pairwise([[], *rows_by_cue])]
-    # Word timestamps are a feature of YouTube's automatic captions, which always roll.
-    if not has_word_times(cues) and not is_rolling(cues, carried_row_counts):
-        return cues
+    is_rolling_file = is_rolling(cues, carried_row_counts)
     return [
-        Cue(cue.start_ms, cue.end_ms, remove_untimed_rows(cue.text, carried_row_count))
-        for cue, carried_row_count in zip(cues, carried_row_counts, strict=True)
+        Cue(cue.start_ms, cue.end_ms, remove_untimed_rows(cue.text, row_count))
+        if is_rolling_file or is_transition(cue)
+        else cue
+        for cue, row_count in zip(cues, carried_row_counts, strict=True)
     ]

@@ -23,7 +23,8 @@ MIN_LONG_PAUSE_MS = 2500
 OPENING_PUNCTUATION = "\"'“‘«(*"
 TRAILING_PUNCTUATION = CLOSING_PUNCTUATION + ".?!…,;:"
 ABBREVIATION = re.compile(
-    r"(?:[^\W\d]\.)+|(?:etc|approx|dept|Ph\.D|St|Rd|Ave|Jr|Sr|Inc|Ltd|Co|Corp|Dept|Gen|Sen|Rep)\."
+    r"(?:[^\W\d]\.)+|(?:etc|approx|dept|km|kg|cm|ft|lbs?|oz|mins?|hrs?"
+    r"|Ph\.D|St|Rd|Ave|Jr|Sr|Inc|Ltd|Co|Corp|Dept|Gen|Sen|Rep)\."
 )
 ABBREVIATION_BEFORE_NUMBER = re.compile(
     r"(?:nos?|fig|vol|ch|pp|ext|tel|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)\.", re.IGNORECASE
@@ -47,7 +48,8 @@ def is_final_abbreviation(abbreviation: str, next_text: str, common_words: set[s
         return False
     if is_capitalized_common_word(next_text, common_words):
         return True
-    return abbreviation.islower() and has_sentence_case(next_text) and not WEEKDAY.match(next_text)
+    can_start_name = abbreviation[0].isupper() and abbreviation != "I."
+    return not can_start_name and has_sentence_case(next_text) and not WEEKDAY.match(next_text)
 
 
 def is_punctuated_boundary(previous: Word, word: Word, common_words: set[str]) -> bool:

@@ -19,10 +19,13 @@ LEADING_DASH = re.compile(r"[-‐–—]{1,2}(?: |$|(?=[^\da-z-]))")
 DASH_AFTER_SENTENCE = re.compile(r"(?<=[.?!]) [-‐–—] ?(?=[A-Z])")
 # Lyrics seldom have full stops, so a note before a capital letter starts a line as a speaker does.
 NOTE_BEFORE_VERSE = re.compile(r"[♪♫♬♩🎵🎶] ?(?=[A-Z])")
+# British broadcasters write a musical note as a number sign.
+NUMBER_SIGN_NOTE = re.compile(r"^#(?= [A-Za-z])|(?<= )#$", re.MULTILINE)
 NOTES = re.compile(r"[♪♫♬♩🎵🎶]+\ufe0f?")
 ROLE = re.compile(
     r"\b(?:speaker|narrator|interviewer|interviewee|examiner|candidate|tutor|teacher|instructor"
-    r"|student|professor|presenter|host|guest|announcer|audience|man|woman|boy|girl|voice-?over)\b",
+    r"|student|professor|presenter|host|guest|announcer|audience|man|woman|boy|girl|voice-?over)"
+    r"(?: #?\w\d?)?$",
     re.IGNORECASE,
 )
 # These words are spoken before a colon, so they are never a speaker's name.
@@ -70,7 +73,7 @@ def mark_dialogue_dash(row: str, is_dialogue_expected: bool) -> str:
 
 def mark_speaker_changes(cue_text: str, starts_sentence: bool, names: set[str]) -> str:
     """A label in `names` is removed even if it is not in upper case."""
-    rows = LABEL_AFTER_SENTENCE.sub("\n", cue_text).split("\n")
+    rows = LABEL_AFTER_SENTENCE.sub("\n", NUMBER_SIGN_NOTE.sub("♪", cue_text)).split("\n")
     has_dash_pair = sum(LEADING_DASH.match(row) is not None for row in rows) >= 2
     marked_rows = []
     for row in rows:

@@ -109,6 +109,7 @@ def test_file_without_subtitled_speech_is_rejected(content, message):
 
 OVERSIZED_FILES = {
     "larger than 5 MB": SRT.ljust(MAX_SUBTITLE_BYTES + 1),
+    "more than 100,000 cues": build_sbv((0, 1000, "No.")) * 100_001,
     "a cue above 100,000 characters": build_srt((0, 2000, "word " * 20_001)),
     "a word above 500 characters": build_srt((0, 2000, "a" * 501)),
     "more than 750,000 words": build_srt(*build_consecutive_cues(*["a " * 40_000] * 19)),

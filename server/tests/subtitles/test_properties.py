@@ -28,7 +28,8 @@ SYNTAX_FRAGMENTS = [
 ]
 
 file_builders = st.sampled_from([build_srt, build_vtt, build_sbv])
-times_ms = st.integers(0, 60_000)
+# Steps of 100 ms exclude the very short cues that mark rolling captions.
+times_ms = st.integers(0, 600).map(lambda step: step * 100)
 spoken_rows = st.lists(st.sampled_from(WORDS), min_size=1, max_size=40).map(" ".join)
 arbitrary_texts = st.lists(st.sampled_from(SYNTAX_FRAGMENTS + WORDS) | st.text(max_size=3)).map(
     "".join
@@ -36,9 +37,8 @@ arbitrary_texts = st.lists(st.sampled_from(SYNTAX_FRAGMENTS + WORDS) | st.text(m
 
 
 def build_cue_lists(texts):
-    return st.lists(
-        st.tuples(times_ms, times_ms, texts), min_size=1, max_size=12, unique_by=lambda cue: cue[0]
-    )
+    cues = st.tuples(times_ms, times_ms, texts)
+    return st.lists(cues, min_size=1, max_size=12, unique_by=lambda cue: cue[0])
 
 
 def assert_lines_are_valid(content):

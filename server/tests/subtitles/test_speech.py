@@ -38,6 +38,7 @@ def test_markup_is_removed(cue_text, expected):
         "Well, come in.\n<i>Laughter</i>",
         "Well, [? come ?] in.",
         "♪ Well, come in. ♪",
+        "# Well, come in. #",
     ],
 )
 def test_sound_description_is_removed(cue_text):
@@ -79,7 +80,9 @@ def test_speaker_change_is_removed_and_ends_the_line(prefix):
         "IELTS: An introduction.",
         "Remember: Check your spelling.",
         "Breakfast: The best meal.",
+        "Student Life: A guide.",
         "A --> B is the route.",
+        "9:00 -> 10:00 is free.",
     ],
 )
 def test_spoken_text_that_resembles_markup_remains(cue_text):

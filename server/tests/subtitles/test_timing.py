@@ -43,6 +43,12 @@ def test_two_ordinary_cues_with_the_same_text_both_remain():
     assert read_cue_texts("No.", "No.") == ["No.", "No."]
 
 
+def test_one_transition_cue_does_not_make_a_file_rolling():
+    content = build_vtt((0, 1000, "No."), (1000, 1010, "No."), (1010, 2000, "No."))
+
+    assert read_texts(content) == ["No.", "No."]
+
+
 def test_repeated_first_row_in_an_ordinary_file_remains():
     assert read_cue_texts("No.", "No.\nI won't.") == ["No.", "No.", "I won't."]
 
