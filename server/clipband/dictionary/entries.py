@@ -7,6 +7,9 @@ from pydantic import TypeAdapter
 
 from clipband.dictionary.schemas import CefrLevel, PartOfSpeech
 
+# An entry of this weight occurs several times in WordNet's corpus, or has an everyday sense.
+COMMON_ENTRY_WEIGHT = 8
+
 
 @dataclass(frozen=True, slots=True)
 class Sense:
@@ -36,6 +39,10 @@ class Entry(NamedTuple):
     weight: float
     # A word list reads a thousand entries and needs the senses of few, so they are parsed lazily.
     senses_json: str
+
+    @property
+    def is_common(self) -> bool:
+        return self.weight >= COMMON_ENTRY_WEIGHT
 
     def parse_senses(self) -> list[Sense]:
         return SENSES_ADAPTER.validate_json(self.senses_json)

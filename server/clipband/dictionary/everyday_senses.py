@@ -9,7 +9,7 @@ from collections import defaultdict
 from dataclasses import replace
 from pathlib import Path
 
-from clipband.dictionary.entries import Sense, SensesByHeadword
+from clipband.dictionary.entries import COMMON_ENTRY_WEIGHT, Sense, SensesByHeadword
 from clipband.dictionary.keywords import extract_keywords
 from clipband.dictionary.schemas import PartOfSpeech
 
@@ -23,8 +23,6 @@ COMPUTING_KEYWORDS = (
 FIRST_SENSE_SHARE = 3.0
 OTHER_SENSE_SHARE = 1.2
 ALL_WORDNET_SENSES_SHARE = 0.4
-# Added to the entry's weight, because a listed part of speech is a common one.
-ENTRY_WEIGHT_BONUS = 8
 
 
 def read_everyday_senses() -> SensesByHeadword:
@@ -46,7 +44,7 @@ def merge_senses(everyday_senses: list[Sense], wordnet_senses: list[Sense]) -> l
         *(OTHER_SENSE_SHARE for _ in everyday_senses[1:]),
         *(ALL_WORDNET_SENSES_SHARE * sense.weight / wordnet_weight for sense in wordnet_senses),
     ]
-    weight_per_share = (wordnet_weight + ENTRY_WEIGHT_BONUS) / sum(shares)
+    weight_per_share = (wordnet_weight + COMMON_ENTRY_WEIGHT) / sum(shares)
     return [
         replace(sense, weight=round(share * weight_per_share, 3))
         for sense, share in zip([*everyday_senses, *wordnet_senses], shares, strict=True)

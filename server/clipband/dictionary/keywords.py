@@ -3,19 +3,18 @@
 import re
 from functools import cache
 
-from wordfreq import zipf_frequency
-
 from clipband.dictionary.function_words import FUNCTION_WORDS
+from clipband.dictionary.language_data import get_frequency
 from clipband.dictionary.tokens import get_stem
 
 KEYWORD_PATTERN = re.compile(r"[a-z]{3,}")
 # More frequent words, such as "make" and "people", occur with every sense.
-MAX_KEYWORD_ZIPF = 5.45
+MAX_KEYWORD_FREQUENCY = 0.00028
 
 
 @cache
 def get_keyword(word: str) -> str | None:
-    is_distinctive = word not in FUNCTION_WORDS and zipf_frequency(word, "en") < MAX_KEYWORD_ZIPF
+    is_distinctive = word not in FUNCTION_WORDS and get_frequency(word) < MAX_KEYWORD_FREQUENCY
     return get_stem(word) if is_distinctive else None
 
 

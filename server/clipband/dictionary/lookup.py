@@ -66,4 +66,7 @@ async def look_up_word(connection: AsyncConnection, word: str, context: str) -> 
 
     token = token._replace(form=spelling)
     entries = choose_entries(token, entries_by_form, has_context=token_in_line is not None)
+    # "John" is not a toilet, but "University" is still a university.
+    if token.is_name and not entries[0].is_common:
+        raise NotFoundError(f"{word!r} is a name in this line, and the dictionary has no names")
     return build_response(entries, token, set(list_stems(line_tokens)))

@@ -33,7 +33,8 @@ LINKING_VERBS = BE_FORMS | parse_word_set(
 )
 OBJECT_STARTS = DETERMINERS | OBJECT_PRONOUNS
 
-# The share of an entry's occurrences that one inflected form accounts for.
+# The share of an entry's occurrences that its base form, or one inflected form, accounts for.
+BASE_FORM_FACTORS = Factors(verb=0.5)
 INFLECTED_FORM_FACTORS = Factors(noun=0.5, verb=0.25, adjective=0.05, adverb=0.05)
 
 FACTORS_BY_PREVIOUS_WORDS = (
@@ -87,10 +88,9 @@ def rank_entries(token: Token, entries: list[Entry]) -> list[tuple[Entry, float]
     context_factors = list_context_factors(token)
     scores = []
     for entry in entries:
+        form_factors = BASE_FORM_FACTORS if entry.word == token.form else INFLECTED_FORM_FACTORS
         score = entry.weight
-        if entry.word != token.form:
-            score *= getattr(INFLECTED_FORM_FACTORS, entry.part_of_speech)
-        for factors in context_factors:
+        for factors in (form_factors, *context_factors):
             score *= getattr(factors, entry.part_of_speech)
         scores.append(score)
     total_score = sum(scores)

@@ -40,6 +40,8 @@ AMERICAN_SPELLING_RULES = (
     (r"ll(?=[eio])", "l"),
     (r"l(?=ment|ful|$)", "ll"),
     (r"^scep", "skep"),
+    ("jewellery", "jewelry"),
+    ("manoeuvre", "maneuver"),
 )
 # The CMU dictionary does not say which variant belongs to which meaning.
 HETERONYMS = {

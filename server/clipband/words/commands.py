@@ -3,10 +3,9 @@ from typing import Annotated
 
 import typer
 
-from clipband.command_runner import run_in_transaction
+from clipband.command_runner import ALLOW_LEADING_HYPHEN, VideoArgument, run_in_transaction
 from clipband.schemas import ApiModel
 from clipband.subtitles.reader import read_subtitle_file
-from clipband.video_host.video_id import parse_video_id
 from clipband.words import corrections
 from clipband.words.difficulty import Difficulty, measure_difficulty
 from clipband.words.occurrences import index_transcript
@@ -15,9 +14,6 @@ from clipband.words.selection import select_words
 
 cli = typer.Typer(help="Preview and correct word lists.")
 
-VideoArgument = Annotated[
-    str, typer.Argument(metavar="VIDEO", parser=parse_video_id, help="A video URL or id.")
-]
 WordArgument = Annotated[str, typer.Argument(help="A headword, or a form in the subtitles.")]
 
 
@@ -74,7 +70,7 @@ def preview_words(
         print_preview(preview)
 
 
-@cli.command("list")
+@cli.command("list", context_settings=ALLOW_LEADING_HYPHEN)
 def list_words(context: typer.Context, video_id: VideoArgument) -> None:
     """Print the word list of a video."""
     for video_word in run_in_transaction(
@@ -83,7 +79,7 @@ def list_words(context: typer.Context, video_id: VideoArgument) -> None:
         typer.echo(format_word(video_word))
 
 
-@cli.command("add")
+@cli.command("add", context_settings=ALLOW_LEADING_HYPHEN)
 def add_word(
     context: typer.Context,
     video_id: VideoArgument,
@@ -97,7 +93,7 @@ def add_word(
     typer.echo(format_word(video_word))
 
 
-@cli.command("set-meaning")
+@cli.command("set-meaning", context_settings=ALLOW_LEADING_HYPHEN)
 def set_meaning(
     context: typer.Context, video_id: VideoArgument, word: WordArgument, meaning: str
 ) -> None:
@@ -105,7 +101,7 @@ def set_meaning(
     add_word(context, video_id, word, meaning)
 
 
-@cli.command("remove")
+@cli.command("remove", context_settings=ALLOW_LEADING_HYPHEN)
 def remove_word(context: typer.Context, video_id: VideoArgument, word: WordArgument) -> None:
     """Remove a word from the list. A re-import does not bring it back."""
     video_word = run_in_transaction(

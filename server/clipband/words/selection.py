@@ -12,7 +12,6 @@ MIN_LIST_SIZE = 10
 MAX_LIST_SIZE = 30
 SPOKEN_WORDS_PER_ENTRY = 35
 SHORT_WORD_LENGTH = 3
-COMMON_ENTRY_WEIGHT = 8
 # Numbers, fillers and forms of address that the dictionary has entries for.
 EXCLUDED_WORDS = parse_word_set(
     "zero eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty "
@@ -51,7 +50,7 @@ def is_eligible(headword: str, occurrences: list[Occurrence]) -> bool:
     return (
         MIN_DIFFICULTY <= entry.difficulty <= MAX_DIFFICULTY
         and headword not in EXCLUDED_WORDS
-        and (not is_doubtful or entry.weight >= COMMON_ENTRY_WEIGHT)
+        and (not is_doubtful or entry.is_common)
         and not is_probably_name(occurrences)
     )
 

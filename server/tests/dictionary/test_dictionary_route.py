@@ -79,6 +79,12 @@ async def test_sense_that_fits_the_context_comes_first(look_up, word, context, e
     assert [sense["meaningEn"] for sense in response.json()["senses"]] == expected_meanings
 
 
+async def test_name_does_not_get_the_meaning_of_a_rare_word(look_up):
+    response = await look_up("Mason", "I met Mason today.")
+
+    assert response.status_code == 404
+
+
 @pytest.mark.parametrize("word", ["zzyzx", "%", "harb%", "' OR 1=1", "a\x00b", "😀", "مرحبا", " "])
 async def test_unknown_word_is_not_found(look_up, word):
     response = await look_up(word)

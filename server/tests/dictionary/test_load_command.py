@@ -19,11 +19,17 @@ WORDNET_FILES = {
 00000013 18 n 01 weasel 0 000 | an offensive term for a liar
 00000014 05 n 01 crane 0 000 | a tall bird
 00000015 06 n 01 crane 0 000 | a lifting machine
+00000016 27 n 01 glass 0 000 | a clear material
+00000017 04 n 01 going 0 000 | a departure
 """,
     "data.verb": "00000001 38 v 01 go 0 000 01 + 02 00 | move to a place\n",
     "data.adj": "00000001 00 s 01 asleep(p) 0 000 | not awake\n",
     "data.adv": "00000001 02 r 01 soon 0 000 | after a short time\n",
-    "index.sense": "crane%1:05:00:: 00000014 2 0\ncrane%1:06:00:: 00000015 1 9\n",
+    "index.sense": """\
+crane%1:05:00:: 00000014 2 0
+crane%1:06:00:: 00000015 1 9
+go%2:38:00:: 00000001 1 300
+""",
 }
 
 
@@ -74,6 +80,14 @@ async def test_name_gets_no_entry(get_entry):
 
 async def test_rare_plural_entry_gives_way_to_the_singular(get_entry):
     assert list_meanings(await get_entry("years")) == ["twelve months"]
+
+
+async def test_common_plural_keeps_its_own_entry(get_entry):
+    assert (await get_entry("glasses?context=I wear glasses"))["word"] == "glasses"
+
+
+async def test_rare_participle_entry_gives_way_to_the_verb(get_entry):
+    assert (await get_entry("going"))["word"] == "go"
 
 
 async def test_senses_are_ordered_by_corpus_count(get_entry):
