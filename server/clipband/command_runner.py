@@ -56,7 +56,10 @@ class ErrorReportingGroup(TyperGroup):
     def invoke(self, context: Any) -> object:  # noqa: ANN401 - Typer does not export the type.
         try:
             return super().invoke(context)
-        except (ClipbandError, OSError) as error:
+        except BrokenPipeError:
+            # Typer exits quietly when a reader such as `head` closes the output.
+            raise
+        except (ClipbandError, OSError, UnicodeEncodeError) as error:
             exit_with_error(str(error))
         except ValidationError as error:
             exit_with_error(format_validation_errors(error.errors()))

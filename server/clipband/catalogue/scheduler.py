@@ -3,8 +3,6 @@
 import asyncio
 import logging
 
-from sqlalchemy.exc import DBAPIError
-
 from clipband.catalogue.editing import publish_due_videos
 from clipband.catalogue.host_metadata import expire_stale_metadata
 from clipband.database import Database
@@ -20,6 +18,7 @@ async def run_scheduler(database: Database) -> None:
             async with database.begin() as connection:
                 await expire_stale_metadata(connection)
                 await publish_due_videos(connection)
-        except DBAPIError as error:
-            logger.warning("applying scheduled changes failed; retrying: %s", error.orig)
+        except Exception as error:
+            # An error that left this task would end the API's lifespan.
+            logger.error("applying scheduled changes failed; retrying: %r", error)
         await asyncio.sleep(CHECK_INTERVAL_SECONDS)

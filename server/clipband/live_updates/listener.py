@@ -4,9 +4,6 @@ import asyncio
 import logging
 from datetime import datetime
 
-import psycopg
-from sqlalchemy.exc import DBAPIError
-
 from clipband.catalogue.changes import CHANGE_CHANNEL, get_latest_updated_at
 from clipband.database import Database
 
@@ -37,8 +34,8 @@ class ChangeListener:
         while True:
             try:
                 await self._relay_changes(database)
-            except (psycopg.Error, DBAPIError) as error:
-                logger.warning("listening for catalogue changes failed; retrying: %s", error)
+            except Exception as error:
+                logger.error("listening for catalogue changes failed; retrying: %r", error)
                 # If PostgreSQL restarted, the next request would fail on a closed connection.
                 await database.close_idle_connections()
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)

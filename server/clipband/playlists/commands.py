@@ -1,6 +1,8 @@
+from collections.abc import Awaitable, Callable
 from typing import Annotated
 
 import typer
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from clipband.command_runner import ALLOW_LEADING_HYPHEN, run_in_transaction
 from clipband.playlists import editing
@@ -9,13 +11,21 @@ from clipband.playlists.schemas import Playlist
 from clipband.video_host.video_id import parse_video_id
 
 PlaylistArgument = Annotated[str, typer.Argument(help="The playlist's title or id.")]
-VideosArgument = Annotated[list[str], typer.Argument(help="Video URLs or ids, in order.")]
+VideosArgument = Annotated[list[str], typer.Argument(help="Video URLs or ids.")]
+VideosEdit = Callable[[AsyncConnection, str, list[str]], Awaitable[Playlist]]
 
 cli = typer.Typer(help="Create and order playlists.", no_args_is_help=True)
 
 
 def print_playlist(playlist: Playlist) -> None:
     typer.echo(f"{playlist.title}: {' '.join(playlist.video_ids) or 'no videos'}")
+
+
+def edit_videos(context: typer.Context, edit: VideosEdit, playlist: str, videos: list[str]) -> None:
+    video_ids = [parse_video_id(video) for video in videos]
+    print_playlist(
+        run_in_transaction(context, lambda connection: edit(connection, playlist, video_ids))
+    )
 
 
 @cli.command("list")
@@ -35,23 +45,27 @@ def create_playlist(
     videos: Annotated[list[str] | None, typer.Argument(help="Video URLs or ids.")] = None,
 ) -> None:
     """Create a playlist. Learners see it once it has a published video."""
-    video_ids = [parse_video_id(video) for video in videos or []]
-    print_playlist(
-        run_in_transaction(
-            context, lambda connection: editing.create_playlist(connection, title, video_ids)
-        )
-    )
+    edit_videos(context, editing.create_playlist, title, videos or [])
+
+
+@cli.command("add-videos", context_settings=ALLOW_LEADING_HYPHEN)
+def add_videos(context: typer.Context, playlist: PlaylistArgument, videos: VideosArgument) -> None:
+    """Append videos to a playlist."""
+    edit_videos(context, editing.add_playlist_videos, playlist, videos)
+
+
+@cli.command("remove-videos", context_settings=ALLOW_LEADING_HYPHEN)
+def remove_videos(
+    context: typer.Context, playlist: PlaylistArgument, videos: VideosArgument
+) -> None:
+    """Remove videos from a playlist. They stay in the catalogue."""
+    edit_videos(context, editing.remove_playlist_videos, playlist, videos)
 
 
 @cli.command("set-videos", context_settings=ALLOW_LEADING_HYPHEN)
 def set_videos(context: typer.Context, playlist: PlaylistArgument, videos: VideosArgument) -> None:
     """Set a playlist's videos and their order. Videos that are not named leave the playlist."""
-    video_ids = [parse_video_id(video) for video in videos]
-    print_playlist(
-        run_in_transaction(
-            context, lambda connection: editing.set_playlist_videos(connection, playlist, video_ids)
-        )
-    )
+    edit_videos(context, editing.set_playlist_videos, playlist, videos)
 
 
 @cli.command("rename")

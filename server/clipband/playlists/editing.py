@@ -95,6 +95,21 @@ async def set_playlist_videos(
     return playlist.model_copy(update={"video_ids": unique_ids})
 
 
+async def add_playlist_videos(
+    connection: AsyncConnection, id_or_title: str, video_ids: Sequence[str]
+) -> Playlist:
+    playlist = await get_playlist(connection, id_or_title)
+    return await set_playlist_videos(connection, playlist.id, [*playlist.video_ids, *video_ids])
+
+
+async def remove_playlist_videos(
+    connection: AsyncConnection, id_or_title: str, video_ids: Sequence[str]
+) -> Playlist:
+    playlist = await get_playlist(connection, id_or_title)
+    remaining_ids = [video_id for video_id in playlist.video_ids if video_id not in video_ids]
+    return await set_playlist_videos(connection, playlist.id, remaining_ids)
+
+
 async def append_to_playlist(connection: AsyncConnection, title: str, video_id: str) -> bool:
     """Append a video, creating the playlist if necessary. Return whether it was absent."""
     playlist = await find_playlist(connection, title) or await create_playlist(connection, title)

@@ -4,12 +4,14 @@ from clipband.playlists.editing import create_playlist
 
 FIRST_ID = "video000001"
 SECOND_ID = "video000002"
+THIRD_ID = "video000003"
 
 
 @pytest.fixture
 async def playlist(create_video, run_operation):
-    video_ids = [await create_video(), await create_video()]
-    return await run_operation(create_playlist, "Week 1", video_ids[::-1])
+    for video_id in (FIRST_ID, SECOND_ID, THIRD_ID):
+        await create_video(id=video_id)
+    return await run_operation(create_playlist, "Week 1", [SECOND_ID, FIRST_ID])
 
 
 @pytest.fixture
@@ -59,6 +61,8 @@ async def test_playlist_of_scheduled_videos_is_not_found(create_video, run_opera
     [
         (["set-videos", "week 1", FIRST_ID, SECOND_ID], [("Week 1", [FIRST_ID, SECOND_ID])]),
         (["set-videos", "Week 1", FIRST_ID, FIRST_ID], [("Week 1", [FIRST_ID])]),
+        (["add-videos", "Week 1", THIRD_ID], [("Week 1", [SECOND_ID, FIRST_ID, THIRD_ID])]),
+        (["remove-videos", "Week 1", SECOND_ID], [("Week 1", [FIRST_ID])]),
         (["rename", "Week 1", "WEEK 1"], [("WEEK 1", [SECOND_ID, FIRST_ID])]),
         (["create", "Maps", FIRST_ID], [("Week 1", [SECOND_ID, FIRST_ID]), ("Maps", [FIRST_ID])]),
         (["delete", "Week 1"], []),
