@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacingScale } from '@/theme';
+
+import { Chip } from './Chip';
+import type { ChoiceProps } from './choice';
+
+interface Props<Value> extends ChoiceProps<Value> {
+  label: string;
+}
+
+export function ChipGroup<Value>({ label, choices, value, onChange }: Props<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {choices.map((choice) => (
+        <Chip
+          key={choice.label}
+          role="radio"
+          aria-checked={choice.value === value}
+          label={choice.label}
+          isSelected={choice.value === value}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacingScale.sm },
+});

@@ -1,0 +1,10 @@
+import { settingsSchema } from '@/lib/settings/settings';
+
+import { createPersistedStore } from './createPersistedStore';
+
+export const {
+  useStore: useSettingsStore,
+  hydrateStore: hydrateSettings,
+  saveState: saveSettings,
+  updateState: updateSettings,
+} = createPersistedStore('clipband.settings', settingsSchema);
