@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+
+export const favouriteSchema = v.object({
+  id: v.string(),
+  kind: v.picklist(['video', 'playlist']),
+  refId: v.string(),
+  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+});
+
+export type Favourite = v.InferOutput<typeof favouriteSchema>;
+export type FavouriteTarget = Pick<Favourite, 'kind' | 'refId'>;
+
+export function isSameTarget(first: FavouriteTarget, second: FavouriteTarget): boolean {
+  return first.kind === second.kind && first.refId === second.refId;
+}
+
+/** Returns one favourite per target, newest first. An existing favourite wins over an added one. */
+export function mergeFavourites(existing: Favourite[], added: Favourite[]): Favourite[] {
+  const favouritesByTarget = new Map(
+    [...added, ...existing].map((favourite) => [`${favourite.kind}:${favourite.refId}`, favourite]),
+  );
+  return [...favouritesByTarget.values()].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+}

@@ -1,0 +1,36 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { VideoFilters } from '@/lib/catalogue/filters';
+import type { PlayerActivity } from '@/lib/playback/activity';
+import type { WordDraft } from '@/lib/vocabulary/myWord';
+
+export interface PlayerParams {
+  videoId: string;
+  /** Defaults to where the learner left off. */
+  startMs?: number;
+  activity?: PlayerActivity;
+}
+
+export type TabParamList = {
+  Home: undefined;
+  Browse: Omit<VideoFilters, 'q'> | undefined;
+  Vocabulary: undefined;
+  Favourites: undefined;
+  Me: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Player: PlayerParams;
+  Playlists: undefined;
+  PlaylistDetail: { playlistId: string };
+  WordEditor: { wordId?: string; draft?: WordDraft } | undefined;
+  Settings: undefined;
+  LanguagePicker: undefined;
+};
+
+export type StackScreenProps<RouteName extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  RouteName
+>;

@@ -1,0 +1,2 @@
+/** What the Player shows under the video. */
+export type PlayerActivity = { type: 'study' };

@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+
+import type { ApiClient } from '@/lib/api/client';
+import type { SqlConnection } from '@/lib/database/database';
+
+import type { CatalogueUpdates } from './catalogueUpdates/catalogueUpdates';
+import type { NetworkMonitor } from './network/networkMonitor';
+import type { PlayerViewProps } from './player/playerView';
+import type { SpeechSynthesizer } from './speechSynthesizer/speechSynthesizer';
+
+/** Every outside capability of the app. An entry point creates them and passes them to `App`. */
+export interface Services {
+  apiClient: ApiClient;
+  openDatabase: () => Promise<SqlConnection>;
+  networkMonitor: NetworkMonitor;
+  catalogueUpdates: CatalogueUpdates;
+  PlayerView: ComponentType<PlayerViewProps>;
+  speechSynthesizer: SpeechSynthesizer;
+}

@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+
+export const PLAYBACK_RATES = [0.5, 0.75, 1, 1.25, 1.5] as const;
+
+export const settingsSchema = v.object({
+  /** Null until the learner chooses; the device language applies meanwhile. */
+  targetLang: v.optional(v.nullable(v.string()), null),
+  fontSize: v.optional(v.picklist(['s', 'm', 'l']), 'm'),
+  adsRemoved: v.optional(v.boolean(), false),
+  playbackRate: v.optional(v.picklist(PLAYBACK_RATES), 1),
+  pausesAfterLine: v.optional(v.boolean(), false),
+  hidesSubtitles: v.optional(v.boolean(), false),
+  showsTranslations: v.optional(v.boolean(), false),
+  listenMode: v.optional(v.picklist(['blanks', 'dictation']), 'blanks'),
+  hasAcceptedTerms: v.optional(v.boolean(), false),
+  hasSeenWordHint: v.optional(v.boolean(), false),
+  hasSeenCaptionsHint: v.optional(v.boolean(), false),
+});
+
+export type Settings = v.InferOutput<typeof settingsSchema>;
