@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { Card, ListRow, ScreenContainer, ScreenHeader, ScreenScrollView } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+export function MeScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ScreenContainer hasBottomBar>
+      <ScreenHeader title="Me" />
+      <ScreenScrollView>
+        <Card>
+          <ListRow
+            icon="gear"
+            tone="purple"
+            title="Settings"
+            description="Language, text size, ads, backup"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </Card>
+      </ScreenScrollView>
+    </ScreenContainer>
+  );
+}

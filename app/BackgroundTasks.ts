@@ -1,0 +1,7 @@
+import { useCacheMaintenance } from '@/hooks/catalogue/useCacheMaintenance';
+
+/** Runs the work that belongs to no screen, apart from the navigator so that it re-renders none. */
+export function BackgroundTasks(): null {
+  useCacheMaintenance();
+  return null;
+}

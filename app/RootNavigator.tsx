@@ -1,0 +1,34 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import type { StackParamList } from '@/lib/navigation/routes';
+import { usePalette } from '@/theme';
+import { buildNavigationTheme } from '@/theme/navigationTheme';
+
+import { TabNavigator } from './(tabs)/TabNavigator';
+import { linking } from './linking';
+import { PlayerScreen } from './player/PlayerScreen';
+import { PlaylistDetailScreen } from './playlists/PlaylistDetailScreen';
+import { PlaylistsScreen } from './playlists/PlaylistsScreen';
+import { renderInErrorBoundary } from './ScreenErrorBoundary';
+import { LanguagePickerScreen } from './settings/LanguagePickerScreen';
+import { SettingsScreen } from './settings/SettingsScreen';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+export function RootNavigator(): ReactNode {
+  const palette = usePalette();
+  return (
+    <NavigationContainer theme={buildNavigationTheme(palette)} linking={linking}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderInErrorBoundary}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Player" component={PlayerScreen} />
+        <Stack.Screen name="Playlists" component={PlaylistsScreen} />
+        <Stack.Screen name="PlaylistDetail" component={PlaylistDetailScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="LanguagePicker" component={LanguagePickerScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

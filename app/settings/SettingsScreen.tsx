@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { SubtitleSettings } from '@/components/settings/SubtitleSettings';
+import { ScreenContainer, ScreenHeader, ScreenScrollView } from '@/components/ui';
+import type { StackScreenProps } from '@/lib/navigation/routes';
+
+export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactNode {
+  return (
+    <ScreenContainer>
+      <ScreenHeader title="Settings" onBack={navigation.goBack} />
+      <ScreenScrollView>
+        <SubtitleSettings />
+      </ScreenScrollView>
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,58 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Badge } from '@/components/ui';
+import type { Video } from '@/lib/api/types';
+import { formatBandRange, formatVideoDuration } from '@/lib/catalogue/labels';
+import { createThemedStyles, maxFontScales, radii, spacingScale, usePalette } from '@/theme';
+
+interface Props {
+  video: Video;
+  width: number;
+}
+
+export function VideoThumbnail({ video, width }: Props): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <View style={[styles.frame, { width }]}>
+      <Image
+        source={video.thumbnailUrl}
+        recyclingKey={video.id}
+        alt=""
+        style={StyleSheet.absoluteFill}
+      />
+      <LinearGradient colors={['transparent', palette.mediaScrim]} style={styles.overlay}>
+        <Badge label={formatBandRange(video)} tone="blue" />
+        <AppText
+          variant="captionStrong"
+          color="onMedia"
+          maxFontSizeMultiplier={maxFontScales.compact}
+        >
+          {formatVideoDuration(video)}
+        </AppText>
+      </LinearGradient>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  frame: {
+    aspectRatio: 16 / 9,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    backgroundColor: palette.inset,
+  },
+  overlay: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: spacingScale.lg,
+    paddingRight: spacingScale.sm,
+    padding: 6,
+  },
+}));

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { Pressable, Text, View } from 'react-native';
+
+import { AppText } from '@/components/ui';
+import { useSubtitleTextStyle } from '@/hooks/player/useSubtitleTextStyle';
+import type { SubtitleLine } from '@/lib/api/types';
+import type { WordOccurrence } from '@/lib/lookup/wordDraft';
+import type { WordMark } from '@/lib/lookup/wordIndex';
+import { tokenizeText } from '@/lib/text/tokenize';
+import { createThemedStyles } from '@/theme';
+
+const LONG_PRESS_DELAY_MS = 350;
+
+export interface WordLookupProps {
+  getWordMark: (word: string) => WordMark;
+  onLookUp: (occurrence: WordOccurrence) => void;
+}
+
+interface Props extends WordLookupProps {
+  line: SubtitleLine;
+  onPress: (line: SubtitleLine) => void;
+}
+
+export function LineWords({ line, getWordMark, onLookUp, onPress }: Props): ReactNode {
+  const styles = useStyles();
+  const textStyle = useSubtitleTextStyle();
+  return (
+    <View style={styles.words}>
+      {tokenizeText(line.text).map(({ prefix, word, suffix }, index) => {
+        const mark = getWordMark(word);
+        return (
+          <Pressable
+            key={index}
+            accessible={false}
+            tabIndex={-1}
+            delayLongPress={LONG_PRESS_DELAY_MS}
+            onPress={() => onPress(line)}
+            onLongPress={() => onLookUp({ form: word, line })}
+          >
+            <AppText selectable={false} style={textStyle}>
+              {prefix}
+              {mark ? <Text style={styles[mark]}>{word}</Text> : word}
+              {suffix}
+            </AppText>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
+  listed: {
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+    textDecorationColor: palette.primary,
+  },
+  saved: { borderRadius: 4, backgroundColor: palette.tones.orange.background },
+}));

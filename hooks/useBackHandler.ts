@@ -1,0 +1,19 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Handles Android's Back button while the caller is mounted and its screen, if any, has focus. */
+export function useBackHandler(onBack: () => void): void {
+  const navigation = use(NavigationContext);
+  const handleBackPress = useEffectEvent(() => {
+    if (navigation && !navigation.isFocused()) return false;
+    onBack();
+    return true;
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+}
