@@ -1,0 +1,30 @@
+import Constants from 'expo-constants';
+
+import { createApiClient } from '@/lib/api/client';
+import { createWebSocketCatalogueUpdates } from '@/lib/services/catalogueUpdates/webSocketCatalogueUpdates';
+import { openDeviceDatabase } from '@/lib/services/database/openDeviceDatabase';
+import type { Services } from '@/lib/services/services';
+import { deviceSpeechSynthesizer } from '@/lib/services/speechSynthesizer/deviceSpeechSynthesizer';
+
+import { DevPlayerView } from './player/DevPlayerView';
+import { DEV_API_PORT } from './ports';
+import { networkMonitor } from './standIns/network';
+
+/** The dev API runs on the machine that served this bundle. */
+function getApiUrl(): string {
+  const bundleHost = Constants.expoConfig?.hostUri ?? window.location.host;
+  const { hostname } = new URL(`http://${bundleHost}`);
+  return process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${DEV_API_PORT}`;
+}
+
+export function createDevServices(): Services {
+  const apiUrl = getApiUrl();
+  return {
+    apiClient: createApiClient(apiUrl, networkMonitor.guardFetch(fetch)),
+    openDatabase: openDeviceDatabase,
+    networkMonitor,
+    catalogueUpdates: createWebSocketCatalogueUpdates(apiUrl),
+    PlayerView: DevPlayerView,
+    speechSynthesizer: deviceSpeechSynthesizer,
+  };
+}

@@ -1,0 +1,68 @@
+import { expect, type Locator, type Page, test } from '@playwright/test';
+
+import type { Settings } from '@/lib/settings/settings';
+
+export const HOMETOWN_PATH = '/video/demo0000001';
+
+const LONG_PRESS_DURATION_MS = 600;
+const ANIMATION_DURATION_MS = 500;
+
+/** Opens the app past the first-run screen. The settings apply to the first load only. */
+export async function openApp(
+  page: Page,
+  path = '/',
+  settings: Partial<Settings> = {},
+): Promise<void> {
+  const storedSettings = JSON.stringify({
+    state: { hasAcceptedTerms: true, ...settings },
+    version: 1,
+  });
+  await page.addInitScript(
+    `localStorage['clipband.settings'] ??= ${JSON.stringify(storedSettings)}`,
+  );
+  await page.goto(path);
+  await expect(page.getByRole('heading').first()).toBeVisible();
+}
+
+export function getControl(
+  page: Page,
+  role: Parameters<Page['getByRole']>[0],
+  name: string | RegExp,
+): Locator {
+  return page.getByRole(role, { name, exact: true }).first();
+}
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return getControl(page, 'button', name).click();
+}
+
+export function openTab(page: Page, name: string | RegExp): Promise<void> {
+  return getControl(page, 'tab', name).click();
+}
+
+export function longPressWord(page: Page, word: string): Promise<void> {
+  return page.getByText(word, { exact: true }).first().click({ delay: LONG_PRESS_DURATION_MS });
+}
+
+/** Picks a stand-in's outcome in the dev panel. */
+export async function chooseOutcome(
+  page: Page,
+  groupName: string,
+  outcomeName: string,
+): Promise<void> {
+  await pressButton(page, 'Stand-ins');
+  await page
+    .getByRole('radiogroup', { name: groupName })
+    .getByRole('radio', { name: outcomeName, exact: true })
+    .click();
+  await page.keyboard.press('Escape');
+}
+
+export async function saveScreenshot(page: Page, name: string): Promise<void> {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  const variant = test.info().project.name.replace('screenshots-', '');
+  await page.screenshot({
+    path: `output/screenshots/${name}-${variant}.png`,
+    style: '[aria-label="Stand-ins"][role="button"] { display: none }',
+  });
+}
