@@ -1,7 +1,9 @@
+import { useOwnershipSync } from '@/hooks/billing/useOwnershipSync';
 import { useCacheMaintenance } from '@/hooks/catalogue/useCacheMaintenance';
 
 /** Runs the work that belongs to no screen, apart from the navigator so that it re-renders none. */
 export function BackgroundTasks(): null {
   useCacheMaintenance();
+  useOwnershipSync();
   return null;
 }

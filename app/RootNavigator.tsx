@@ -8,12 +8,16 @@ import { buildNavigationTheme } from '@/theme/navigationTheme';
 
 import { TabNavigator } from './(tabs)/TabNavigator';
 import { linking } from './linking';
+import { NoteEditorScreen } from './notes/NoteEditorScreen';
+import { NotesScreen } from './notes/NotesScreen';
 import { PlayerScreen } from './player/PlayerScreen';
 import { PlaylistDetailScreen } from './playlists/PlaylistDetailScreen';
 import { PlaylistsScreen } from './playlists/PlaylistsScreen';
 import { renderInErrorBoundary } from './ScreenErrorBoundary';
 import { LanguagePickerScreen } from './settings/LanguagePickerScreen';
+import { RemoveAdsScreen } from './settings/RemoveAdsScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
+import { TermsScreen } from './settings/TermsScreen';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -26,7 +30,11 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Player" component={PlayerScreen} />
         <Stack.Screen name="Playlists" component={PlaylistsScreen} />
         <Stack.Screen name="PlaylistDetail" component={PlaylistDetailScreen} />
+        <Stack.Screen name="Notes" component={NotesScreen} />
+        <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="RemoveAds" component={RemoveAdsScreen} />
+        <Stack.Screen name="Terms" component={TermsScreen} />
         <Stack.Screen name="LanguagePicker" component={LanguagePickerScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,13 +1,18 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
+import { SponsorBanner } from '@/components/ads/SponsorBanner';
 import { createApiClient } from '@/lib/api/client';
 import { createWebSocketCatalogueUpdates } from '@/lib/services/catalogueUpdates/webSocketCatalogueUpdates';
 import { openDeviceDatabase } from '@/lib/services/database/openDeviceDatabase';
+import { deviceFileExchange } from '@/lib/services/files/deviceFileExchange';
 import type { Services } from '@/lib/services/services';
 import { deviceSpeechSynthesizer } from '@/lib/services/speechSynthesizer/deviceSpeechSynthesizer';
 
 import { DevPlayerView } from './player/DevPlayerView';
 import { DEV_API_PORT } from './ports';
+import { billing } from './standIns/billing';
+import { browserFileExchange } from './standIns/browserFileExchange';
 import { networkMonitor } from './standIns/network';
 
 /** The dev API runs on the machine that served this bundle. */
@@ -26,5 +31,8 @@ export function createDevServices(): Services {
     catalogueUpdates: createWebSocketCatalogueUpdates(apiUrl),
     PlayerView: DevPlayerView,
     speechSynthesizer: deviceSpeechSynthesizer,
+    billing,
+    AdBanner: SponsorBanner,
+    fileExchange: Platform.OS === 'web' ? browserFileExchange : deviceFileExchange,
   };
 }

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useState } from 'react';
 
+import { AdSlot } from '@/components/ads/AdSlot';
 import { BrowseResults } from '@/components/catalogue/BrowseResults';
 import { FilterBar } from '@/components/catalogue/FilterBar';
 import { ScreenContainer, ScreenHeader, SearchField } from '@/components/ui';
@@ -28,6 +29,7 @@ export function BrowseScreen({
       <SearchField label="Search videos" value={searchText} onChangeText={setSearchText} />
       <FilterBar filters={filters} onChange={navigation.setParams} />
       <BrowseResults filters={filters} onClearFilters={clearFilters} />
+      <AdSlot />
     </ScreenContainer>
   );
 }

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
+import { AdSlot } from '@/components/ads/AdSlot';
 import { ConnectionNotice } from '@/components/catalogue/ConnectionNotice';
 import { HostAttribution } from '@/components/catalogue/HostAttribution';
 import { VideoCarousel } from '@/components/catalogue/VideoCarousel';
@@ -60,6 +61,7 @@ export function HomeFeedScreen(): ReactNode {
           <FloatingChip label="New videos" icon="arrow-up" edge="top" onPress={showNewVideos} />
         )}
       </View>
+      <AdSlot />
     </ScreenContainer>
   );
 }

@@ -11,6 +11,12 @@ export function MeScreen(): ReactNode {
       <ScreenScrollView>
         <Card>
           <ListRow
+            icon="note-sticky"
+            tone="blue"
+            title="Notes"
+            onPress={() => navigation.navigate('Notes')}
+          />
+          <ListRow
             icon="gear"
             tone="purple"
             title="Settings"

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { AboutSettings } from '@/components/settings/AboutSettings';
+import { AdSettings } from '@/components/settings/AdSettings';
 import { SubtitleSettings } from '@/components/settings/SubtitleSettings';
 import { ScreenContainer, ScreenHeader, ScreenScrollView } from '@/components/ui';
 import type { StackScreenProps } from '@/lib/navigation/routes';
@@ -10,6 +12,8 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       <ScreenHeader title="Settings" onBack={navigation.goBack} />
       <ScreenScrollView>
         <SubtitleSettings />
+        <AdSettings />
+        <AboutSettings />
       </ScreenScrollView>
     </ScreenContainer>
   );

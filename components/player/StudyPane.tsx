@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { AdSlot } from '@/components/ads/AdSlot';
 import { VideoWordList } from '@/components/lookup/VideoWordList';
 import { WordSheet } from '@/components/lookup/WordSheet';
 import { SubtitlesTab } from '@/components/subtitles/SubtitlesTab';
@@ -64,6 +65,7 @@ export function StudyPane(): ReactNode {
         </View>
         <SafeAreaView edges={['bottom']} style={styles.footer}>
           <TransportBar onSpeedPress={() => setIsOptionsSheetOpen(true)} />
+          <AdSlot />
         </SafeAreaView>
       </View>
       {occurrence && (

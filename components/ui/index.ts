@@ -10,6 +10,7 @@ export * from './choice';
 export * from './ConfirmationHost';
 export * from './EmptyState';
 export * from './ErrorState';
+export * from './FormContainer';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

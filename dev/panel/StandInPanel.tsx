@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, ModalSheet, SwitchRow } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { PURCHASE_OUTCOMES } from '@/lib/services/billing/billing';
 import { createThemedStyles, radii, spacingScale } from '@/theme';
 
 import {
@@ -11,6 +12,7 @@ import {
   type PlayerScenarioName,
   usePlayerScenarioName,
 } from '../player/scenarios';
+import { billing } from '../standIns/billing';
 import { networkMonitor } from '../standIns/network';
 import { OutcomePicker } from './OutcomePicker';
 
@@ -49,6 +51,12 @@ export function StandInPanel(): ReactNode {
         outcomes={Object.keys(PLAYER_SCENARIOS) as PlayerScenarioName[]}
         initialOutcome={scenarioName}
         onChange={(name) => usePlayerScenarioName.setState(name)}
+      />
+      <OutcomePicker
+        label="Purchase"
+        outcomes={PURCHASE_OUTCOMES}
+        initialOutcome={billing.outcome}
+        onChange={(outcome) => Object.assign(billing, { outcome })}
       />
     </ModalSheet>
   );

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { VideoFilters } from '@/lib/catalogue/filters';
+import type { GameKind } from '@/lib/games/gameKinds';
 import type { PlayerActivity } from '@/lib/playback/activity';
 import type { WordDraft } from '@/lib/vocabulary/myWord';
 
@@ -26,7 +27,14 @@ export type StackParamList = {
   Playlists: undefined;
   PlaylistDetail: { playlistId: string };
   WordEditor: { wordId?: string; draft?: WordDraft } | undefined;
+  Game: { kind: GameKind };
+  /** With parameters, lists one video's notes and links a new note to that time. */
+  Notes: { videoId: string; timestampMs: number } | undefined;
+  NoteEditor: { noteId?: string; videoId?: string; timestampMs?: number } | undefined;
+  Recordings: undefined;
   Settings: undefined;
+  RemoveAds: undefined;
+  Terms: undefined;
   LanguagePicker: undefined;
 };
 

@@ -3,7 +3,9 @@ import type { ComponentType } from 'react';
 import type { ApiClient } from '@/lib/api/client';
 import type { SqlConnection } from '@/lib/database/database';
 
+import type { Billing } from './billing/billing';
 import type { CatalogueUpdates } from './catalogueUpdates/catalogueUpdates';
+import type { FileExchange } from './files/fileExchange';
 import type { NetworkMonitor } from './network/networkMonitor';
 import type { PlayerViewProps } from './player/playerView';
 import type { SpeechSynthesizer } from './speechSynthesizer/speechSynthesizer';
@@ -16,4 +18,8 @@ export interface Services {
   catalogueUpdates: CatalogueUpdates;
   PlayerView: ComponentType<PlayerViewProps>;
   speechSynthesizer: SpeechSynthesizer;
+  billing: Billing;
+  /** Draws the content of the fixed-height ad slot. */
+  AdBanner: ComponentType;
+  fileExchange: FileExchange;
 }

@@ -9,9 +9,12 @@ import { answerConfirmation } from '@/stores/confirmationStore';
 import { hydrateSettings, saveSettings } from '@/stores/settingsStore';
 import { hideToast } from '@/stores/toastStore';
 import type { FakeApiData } from '@/test/fakes/fakeApiData';
+import { FakeBilling } from '@/test/fakes/fakeBilling';
 import { FakeCatalogueUpdates } from '@/test/fakes/fakeCatalogueUpdates';
+import { FakeFileExchange } from '@/test/fakes/fakeFileExchange';
 import { createFakePlayerView } from '@/test/fakes/fakePlayerView';
 import { FakeSpeechSynthesizer } from '@/test/fakes/fakeSpeechSynthesizer';
+import { PlaceholderAdBanner } from '@/test/fakes/PlaceholderAdBanner';
 
 import { advanceTime } from './actions';
 import { createTestDataSources } from './dataSources';
@@ -39,6 +42,9 @@ async function createFakeDevice(apiData?: Partial<FakeApiData>) {
     openDatabase: async () => sources.connection,
     catalogueUpdates: new FakeCatalogueUpdates(),
     speechSynthesizer: new FakeSpeechSynthesizer(),
+    billing: new FakeBilling(),
+    AdBanner: PlaceholderAdBanner,
+    fileExchange: new FakeFileExchange(),
     PlayerView,
     playerBehaviour: behaviour,
     playerPages: pages,

@@ -1,0 +1,26 @@
+import playerPageAsset from '@/assets/player.html';
+import { SponsorBanner } from '@/components/ads/SponsorBanner';
+import { createApiClient } from '@/lib/api/client';
+import { StoreBilling } from '@/lib/services/billing/storeBilling';
+import { createWebSocketCatalogueUpdates } from '@/lib/services/catalogueUpdates/webSocketCatalogueUpdates';
+import { openDeviceDatabase } from '@/lib/services/database/openDeviceDatabase';
+import { deviceFileExchange } from '@/lib/services/files/deviceFileExchange';
+import { createDeviceNetworkMonitor } from '@/lib/services/network/deviceNetworkMonitor';
+import { createWebViewPlayer } from '@/lib/services/player/createWebViewPlayer';
+import { readTextAsset } from '@/lib/services/player/readTextAsset';
+import type { Services } from '@/lib/services/services';
+import { deviceSpeechSynthesizer } from '@/lib/services/speechSynthesizer/deviceSpeechSynthesizer';
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiClient: createApiClient(apiUrl),
+    openDatabase: openDeviceDatabase,
+    networkMonitor: createDeviceNetworkMonitor(),
+    catalogueUpdates: createWebSocketCatalogueUpdates(apiUrl),
+    PlayerView: createWebViewPlayer(() => readTextAsset(playerPageAsset)),
+    speechSynthesizer: deviceSpeechSynthesizer,
+    billing: new StoreBilling(),
+    AdBanner: SponsorBanner,
+    fileExchange: deviceFileExchange,
+  };
+}

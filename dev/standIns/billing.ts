@@ -1,0 +1,3 @@
+import { FakeBilling } from '@/test/fakes/fakeBilling';
+
+export const billing = new FakeBilling();
