@@ -1,10 +1,25 @@
-/** Folds letter case, accents, apostrophe and hyphen styles, and runs of white space. */
+const DIGIT_PATTERN = /\p{Nd}/u;
+
+/** Unicode encodes every script's digits as a contiguous run from 0 to 9. */
+function convertToAsciiDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let offset = 0;
+  while (DIGIT_PATTERN.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
+  return String(offset % 10);
+}
+
+/** Folds letter case, accents, apostrophe and hyphen styles, digit scripts and runs of white space. */
 export function normalizeText(text: string): string {
   return text
     .replace(/[’‘ʼ´`]/g, "'")
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/‐/g, '-')
+    .replace(/[‐−]/g, '-')
+    .replace(/[^\P{Nd}0-9]/gu, convertToAsciiDigit)
+    .replace(/٫/g, '.')
+    .replace(/٬/g, ',')
+    .replace(/٪/g, '%')
+    .replace(/⁄/g, '/')
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();

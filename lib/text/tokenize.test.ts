@@ -5,6 +5,7 @@ test.each([
   ['It isn’t £1,500.50, or 15%.', ['It', 'isn’t', '£1,500.50', 'or', '15%']],
   ['Come at 9:30 a.m. to the U.K. café', ['Come', 'at', '9:30', 'a.m', 'to', 'the', 'U.K', 'café']],
   ['Wait—no...maybe and/or', ['Wait', 'no', 'maybe', 'and', 'or']],
+  ['From -5 to .5, 15 % or 20 €', ['From', '-5', 'to', '.5', '15 %', 'or', '20 €']],
   ['… 😀', []],
 ])('splits %j into its words', (text, expectedWords) => {
   expect(splitWords(text)).toEqual(expectedWords);

@@ -16,8 +16,12 @@ const JOINERS = [
   // a.m., U.K. and example.com
   String.raw`\.(?=\p{Ll}|\p{Lu}(?!\p{Ll}))`,
 ].join('|');
+// £5, £ 5, -5 and .5
+const NUMBER_PREFIX = String.raw`(?:\p{Sc} ?|(?<!\S)[-−.])(?=\p{N})`;
+// 5%, 5 % and 5€
+const NUMBER_SUFFIX = String.raw`(?<=\p{N}) ?(?:[%٪％]|\p{Sc}(?! ?\p{N}))`;
 const WORD_PATTERN = new RegExp(
-  `\\p{Sc}?${ALPHANUMERIC_RUN}(?:(?:${JOINERS})${ALPHANUMERIC_RUN})*%?`,
+  `(?:${NUMBER_PREFIX})?${ALPHANUMERIC_RUN}(?:(?:${JOINERS})${ALPHANUMERIC_RUN})*(?:${NUMBER_SUFFIX})?`,
   'gu',
 );
 
