@@ -8,6 +8,9 @@ import { deviceFileExchange } from '@/lib/services/files/deviceFileExchange';
 import { createDeviceNetworkMonitor } from '@/lib/services/network/deviceNetworkMonitor';
 import { createWebViewPlayer } from '@/lib/services/player/createWebViewPlayer';
 import { readTextAsset } from '@/lib/services/player/readTextAsset';
+import { deviceRecognizer } from '@/lib/services/recognizer/deviceRecognizer';
+import { deviceRecorder } from '@/lib/services/recorder/deviceRecorder';
+import { deviceRecordingFiles } from '@/lib/services/recordingFiles/deviceRecordingFiles';
 import type { Services } from '@/lib/services/services';
 import { deviceSpeechSynthesizer } from '@/lib/services/speechSynthesizer/deviceSpeechSynthesizer';
 
@@ -19,6 +22,9 @@ export function createDeviceServices(apiUrl: string): Services {
     catalogueUpdates: createWebSocketCatalogueUpdates(apiUrl),
     PlayerView: createWebViewPlayer(() => readTextAsset(playerPageAsset)),
     speechSynthesizer: deviceSpeechSynthesizer,
+    recognizer: deviceRecognizer,
+    recorder: deviceRecorder,
+    recordingFiles: deviceRecordingFiles,
     billing: new StoreBilling(),
     AdBanner: SponsorBanner,
     fileExchange: deviceFileExchange,

@@ -13,6 +13,7 @@ import { DevPlayerView } from './player/DevPlayerView';
 import { DEV_API_PORT } from './ports';
 import { billing } from './standIns/billing';
 import { browserFileExchange } from './standIns/browserFileExchange';
+import { recognizer, recorder, recordingFiles } from './standIns/microphone';
 import { networkMonitor } from './standIns/network';
 
 /** The dev API runs on the machine that served this bundle. */
@@ -31,6 +32,9 @@ export function createDevServices(): Services {
     catalogueUpdates: createWebSocketCatalogueUpdates(apiUrl),
     PlayerView: DevPlayerView,
     speechSynthesizer: deviceSpeechSynthesizer,
+    recognizer,
+    recorder,
+    recordingFiles,
     billing,
     AdBanner: SponsorBanner,
     fileExchange: Platform.OS === 'web' ? browserFileExchange : deviceFileExchange,

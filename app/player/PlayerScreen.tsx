@@ -10,7 +10,7 @@ import type { StackScreenProps } from '@/lib/navigation/routes';
 import { getResumeTimeMs } from '@/lib/playback/timeline';
 
 export function PlayerScreen({ route }: StackScreenProps<'Player'>): ReactNode {
-  const { videoId, startMs } = route.params;
+  const { videoId, startMs, activity } = route.params;
   const video = useVideo(videoId);
   const lines = useSubtitleLines(videoId);
   const savedPosition = useSavedPosition(videoId);
@@ -35,6 +35,7 @@ export function PlayerScreen({ route }: StackScreenProps<'Player'>): ReactNode {
         video={video.data}
         lines={lines.data}
         startMs={startMs !== undefined && startMs <= durationMs ? startMs : resumeTimeMs}
+        initialActivity={activity ?? { type: 'study' }}
       />
     </ScreenContainer>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { RecordingSettings } from '@/components/recordings/RecordingSettings';
 import { AboutSettings } from '@/components/settings/AboutSettings';
 import { AdSettings } from '@/components/settings/AdSettings';
 import { SubtitleSettings } from '@/components/settings/SubtitleSettings';
@@ -13,6 +14,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       <ScreenScrollView>
         <SubtitleSettings />
         <AdSettings />
+        <RecordingSettings />
         <AboutSettings />
       </ScreenScrollView>
     </ScreenContainer>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AdSlot } from '@/components/ads/AdSlot';
+import { PractiseTab } from '@/components/drills/PractiseTab';
 import { VideoWordList } from '@/components/lookup/VideoWordList';
 import { WordSheet } from '@/components/lookup/WordSheet';
 import { SubtitlesTab } from '@/components/subtitles/SubtitlesTab';
@@ -19,7 +20,7 @@ import { createThemedStyles, spacingScale } from '@/theme';
 import { PlaybackOptionsSheet } from './PlaybackOptionsSheet';
 import { TransportBar } from './TransportBar';
 
-type StudyTab = 'subtitles' | 'words';
+type StudyTab = 'subtitles' | 'words' | 'practise';
 
 export function StudyPane(): ReactNode {
   const styles = useStyles();
@@ -34,6 +35,7 @@ export function StudyPane(): ReactNode {
   const tabs: Choice<StudyTab>[] = [
     { value: 'subtitles', label: 'Subtitles' },
     { value: 'words', label: words.data ? `Words (${words.data.length})` : 'Words' },
+    { value: 'practise', label: 'Practise' },
   ];
 
   function openWordSheet(pressedOccurrence: WordOccurrence): void {
@@ -62,6 +64,7 @@ export function StudyPane(): ReactNode {
           {tab === 'words' && (
             <VideoWordList words={words} getWordMark={getWordMark} onLookUp={openWordSheet} />
           )}
+          {tab === 'practise' && <PractiseTab />}
         </View>
         <SafeAreaView edges={['bottom']} style={styles.footer}>
           <TransportBar onSpeedPress={() => setIsOptionsSheetOpen(true)} />

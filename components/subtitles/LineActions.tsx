@@ -1,11 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DRILL_CHOICES } from '@/components/drills/drillChoices';
 import { AppText, Icon, Touchable } from '@/components/ui';
+import { useOpenDrill } from '@/hooks/drills/useOpenDrill';
 import { maxFontScales, spacingScale } from '@/theme';
 
-export function LineActions({ onTranslate }: { onTranslate: () => void }): ReactNode {
-  const actions = [{ icon: 'language', label: 'Translate', onPress: onTranslate }];
+interface Props {
+  lineIndex: number;
+  onTranslate: () => void;
+}
+
+export function LineActions({ lineIndex, onTranslate }: Props): ReactNode {
+  const openDrill = useOpenDrill();
+  const actions = [
+    { icon: 'language', label: 'Translate', onPress: onTranslate },
+    ...DRILL_CHOICES.map(({ value: kind, icon, label }) => ({
+      icon,
+      label,
+      onPress: () => openDrill(kind, lineIndex),
+    })),
+  ];
   return (
     <View style={styles.row}>
       {actions.map(({ icon, label, onPress }) => (

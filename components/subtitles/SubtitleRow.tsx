@@ -62,7 +62,7 @@ export const SubtitleRow = memo(function SubtitleRow({
           />
         </View>
       )}
-      {isSelected && <LineActions onTranslate={() => onTranslate(line)} />}
+      {isSelected && <LineActions lineIndex={line.index} onTranslate={() => onTranslate(line)} />}
     </View>
   );
 });

@@ -14,6 +14,7 @@ import {
 } from '../player/scenarios';
 import { billing } from '../standIns/billing';
 import { networkMonitor } from '../standIns/network';
+import { MicrophoneControls } from './MicrophoneControls';
 import { OutcomePicker } from './OutcomePicker';
 
 /** A tab at the top of the window that opens the controls of every stand-in. */
@@ -58,6 +59,7 @@ export function StandInPanel(): ReactNode {
         initialOutcome={billing.outcome}
         onChange={(outcome) => Object.assign(billing, { outcome })}
       />
+      <MicrophoneControls />
     </ModalSheet>
   );
 }

@@ -8,6 +8,9 @@ import type { CatalogueUpdates } from './catalogueUpdates/catalogueUpdates';
 import type { FileExchange } from './files/fileExchange';
 import type { NetworkMonitor } from './network/networkMonitor';
 import type { PlayerViewProps } from './player/playerView';
+import type { Recognizer } from './recognizer/recognizer';
+import type { Recorder } from './recorder/recorder';
+import type { RecordingFiles } from './recordingFiles/recordingFiles';
 import type { SpeechSynthesizer } from './speechSynthesizer/speechSynthesizer';
 
 /** Every outside capability of the app. An entry point creates them and passes them to `App`. */
@@ -18,6 +21,9 @@ export interface Services {
   catalogueUpdates: CatalogueUpdates;
   PlayerView: ComponentType<PlayerViewProps>;
   speechSynthesizer: SpeechSynthesizer;
+  recognizer: Recognizer;
+  recorder: Recorder;
+  recordingFiles: RecordingFiles;
   billing: Billing;
   /** Draws the content of the fixed-height ad slot. */
   AdBanner: ComponentType;

@@ -13,6 +13,9 @@ import { FakeBilling } from '@/test/fakes/fakeBilling';
 import { FakeCatalogueUpdates } from '@/test/fakes/fakeCatalogueUpdates';
 import { FakeFileExchange } from '@/test/fakes/fakeFileExchange';
 import { createFakePlayerView } from '@/test/fakes/fakePlayerView';
+import { FakeRecognizer } from '@/test/fakes/fakeRecognizer';
+import { FakeRecorder } from '@/test/fakes/fakeRecorder';
+import { FakeRecordingFiles } from '@/test/fakes/fakeRecordingFiles';
 import { FakeSpeechSynthesizer } from '@/test/fakes/fakeSpeechSynthesizer';
 import { PlaceholderAdBanner } from '@/test/fakes/PlaceholderAdBanner';
 
@@ -37,11 +40,15 @@ export type FakeDevice = Awaited<ReturnType<typeof createFakeDevice>>;
 async function createFakeDevice(apiData?: Partial<FakeApiData>) {
   const sources = await createTestDataSources(apiData);
   const { PlayerView, behaviour, pages } = createFakePlayerView();
+  const recordingFiles = new FakeRecordingFiles();
   return {
     ...sources,
     openDatabase: async () => sources.connection,
     catalogueUpdates: new FakeCatalogueUpdates(),
     speechSynthesizer: new FakeSpeechSynthesizer(),
+    recognizer: new FakeRecognizer(),
+    recorder: new FakeRecorder(recordingFiles),
+    recordingFiles,
     billing: new FakeBilling(),
     AdBanner: PlaceholderAdBanner,
     fileExchange: new FakeFileExchange(),

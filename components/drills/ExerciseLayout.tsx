@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { Notice } from '@/components/ui';
+import { usePlaybackState } from '@/hooks/player/usePlayerSession';
+import { canPlayVideo } from '@/lib/playback/playerConnection';
+
+import { ExerciseScrollView, type ExerciseScrollViewProps } from './ExerciseScrollView';
+
+const NO_PLAYBACK_MESSAGES = {
+  offline: "You're offline, so the line can't be played.",
+  failed: "The video didn't load, so the line can't be played.",
+  unavailable: "The video is unavailable, so the line can't be played.",
+};
+
+interface Props extends ExerciseScrollViewProps {
+  /** Stays in view below the scrolling content, and above the keyboard. */
+  footer: ReactNode;
+}
+
+export function ExerciseLayout({ footer, scrollAnchor, children }: Props): ReactNode {
+  const status = usePlaybackState((state) => state.status);
+  return (
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.container}>
+      <ExerciseScrollView scrollAnchor={scrollAnchor}>
+        {!canPlayVideo(status) && (
+          <Notice icon="video-slash" tone="orange" message={NO_PLAYBACK_MESSAGES[status]} />
+        )}
+        {children}
+      </ExerciseScrollView>
+      {footer}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});
