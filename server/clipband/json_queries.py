@@ -1,4 +1,4 @@
-"""Lets PostgreSQL render a response, which halves the API's processor time for long lists.
+"""Lets PostgreSQL render a response, which is much faster than validating each row in Python.
 
 Column names become camelCase keys, so a query's columns must be the fields of its `ApiModel`.
 """

@@ -25,7 +25,7 @@ from clipband.services import ServicesFactory
 from clipband.translation import routes as translation
 from clipband.words import routes as words
 
-# The fastest level already shrinks a catalogue page to a fifth.
+# The fastest level already shrinks JSON lists severalfold.
 GZIP_LEVEL = 1
 
 ROUTERS = (

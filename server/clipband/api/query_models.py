@@ -1,7 +1,7 @@
 """Validates a query string against a model in one step.
 
 With `Annotated[Model, Query()]`, FastAPI inspects every field's annotation on every request, which
-takes a quarter of the time of a catalogue page.
+takes about a sixth of the API's time for a catalogue page.
 """
 
 from typing import TypeVar

@@ -1,6 +1,7 @@
 import asyncio
 
 import pytest
+from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy import update
 
 from clipband.catalogue.editing import withdraw_video
@@ -57,6 +58,13 @@ async def test_listing_is_reused_while_the_change_time_is_the_same(database, get
         await connection.execute(update(VideoRecord).values(title="Not marked as changed"))
 
     assert (await get_json("/catalogue"))["items"][0]["title"] == "Maps"
+
+
+async def test_outer_middleware_does_not_alter_a_cached_response(app, client):
+    app.add_middleware(CORSMiddleware, allow_origins=["*"])
+    await client.get("/catalogue", headers={"Origin": "http://preview"})
+
+    assert "Access-Control-Allow-Origin" not in (await client.get("/catalogue")).headers
 
 
 async def test_listing_is_never_stale_under_concurrent_requests(create_video, list_video_ids):

@@ -18,7 +18,7 @@ EXAMPLES_PER_OPERATION = 25
 
 
 def check_operation(operation, base_url, headers, existing_id):
-    # A generated id matches nothing, so a third of the cases use one that exists.
+    # A generated id matches nothing, so some cases use one that exists.
     has_only_id = operation.path.count("{") == 1 and "{id}" in operation.path
     overrides = {"path_parameters": {"id": existing_id}} if has_only_id else {}
     cases = (
