@@ -54,6 +54,7 @@ test('Vocabulary tab and word editor', async ({ page }) => {
 
 test('Flashcards with a word from a video', async ({ page }) => {
   await openApp(page, HOMETOWN_PATH, { targetLang: 'es', hasSeenWordHint: true });
+  await pressButton(page, /^The old harbour/);
   await longPressWord(page, 'thriving');
   await pressButton(page, 'Add to my words');
   await page.getByText('Added to my words').waitFor();
