@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui';
 import { usePlaybackState } from '@/hooks/player/usePlayerSession';
 import { canPlayVideo } from '@/lib/playback/playerConnection';
 
-import { ExerciseScrollView, type ExerciseScrollViewProps } from './ExerciseScrollView';
+import { ExerciseScrollView } from './ExerciseScrollView';
 
 const NO_PLAYBACK_MESSAGES = {
   offline: "You're offline, so the line can't be played.",
@@ -14,16 +14,16 @@ const NO_PLAYBACK_MESSAGES = {
   unavailable: "The video is unavailable, so the line can't be played.",
 };
 
-interface Props extends ExerciseScrollViewProps {
+interface Props extends PropsWithChildren {
   /** Stays in view below the scrolling content, and above the keyboard. */
   footer: ReactNode;
 }
 
-export function ExerciseLayout({ footer, scrollAnchor, children }: Props): ReactNode {
+export function ExerciseLayout({ footer, children }: Props): ReactNode {
   const status = usePlaybackState((state) => state.status);
   return (
     <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.container}>
-      <ExerciseScrollView scrollAnchor={scrollAnchor}>
+      <ExerciseScrollView>
         {!canPlayVideo(status) && (
           <Notice icon="video-slash" tone="orange" message={NO_PLAYBACK_MESSAGES[status]} />
         )}

@@ -6,13 +6,8 @@ import { spacingScale } from '@/theme';
 /** An input reports itself on focus, and null on blur. */
 export const FocusedInputContext = createContext<((input: TextInput | null) => void) | null>(null);
 
-export interface ExerciseScrollViewProps extends PropsWithChildren {
-  /** The edge to scroll to when the content changes height. By default the position stays. */
-  scrollAnchor?: 'start' | 'end';
-}
-
 /** Keeps the focused blank in the middle of the view, also when the keyboard shrinks the view. */
-export function ExerciseScrollView({ scrollAnchor, children }: ExerciseScrollViewProps): ReactNode {
+export function ExerciseScrollView({ children }: PropsWithChildren): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedInputRef = useRef<TextInput>(null);
@@ -31,16 +26,10 @@ export function ExerciseScrollView({ scrollAnchor, children }: ExerciseScrollVie
     scrollToFocusedInput();
   }
 
-  function scrollToAnchor(): void {
-    if (scrollAnchor === 'start') scrollViewRef.current?.scrollTo({ y: 0 });
-    if (scrollAnchor === 'end') scrollViewRef.current?.scrollToEnd();
-  }
-
   return (
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={scrollToAnchor}
       onLayout={({ nativeEvent }) => {
         viewportHeightRef.current = nativeEvent.layout.height;
         scrollToFocusedInput();

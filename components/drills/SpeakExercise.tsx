@@ -11,8 +11,7 @@ import { HoldToSpeakButton } from './HoldToSpeakButton';
 import { MicrophoneFailure } from './MicrophoneFailure';
 import { RECOGNITION_FAILURES } from './recognitionFailures';
 import { ReplayButton } from './ReplayButton';
-import { ScoredLine } from './ScoredLine';
-import { LiveSpeechCard, SpeechScoreCard } from './SpeechCard';
+import { LiveSpeechCard, SpeechResult } from './SpeechResult';
 
 export function SpeakExercise({ line, onScore, onNext }: ScoredExerciseProps): ReactNode {
   const textStyle = useSubtitleTextStyle();
@@ -22,7 +21,6 @@ export function SpeakExercise({ line, onScore, onNext }: ScoredExerciseProps): R
 
   return (
     <ExerciseLayout
-      scrollAnchor={attempt.status === 'scored' ? 'end' : 'start'}
       footer={
         <>
           <HoldToSpeakButton
@@ -41,10 +39,7 @@ export function SpeakExercise({ line, onScore, onNext }: ScoredExerciseProps): R
         <MicrophoneFailure {...RECOGNITION_FAILURES[attempt.failure]} />
       )}
       {attempt.status === 'scored' ? (
-        <>
-          <ScoredLine words={attempt.score.lineWords} />
-          <SpeechScoreCard score={attempt.score} />
-        </>
+        <SpeechResult score={attempt.score} />
       ) : (
         <AppText variant="heading" align="center" style={textStyle}>
           {line.text}

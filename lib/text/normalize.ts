@@ -15,7 +15,7 @@ export function normalizeText(text: string): string {
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‐−]/g, '-')
-    .replace(/[^\P{Nd}0-9]/gu, convertToAsciiDigit)
+    .replace(/(?![0-9])\p{Nd}/gu, convertToAsciiDigit)
     .replace(/٫/g, '.')
     .replace(/٬/g, ',')
     .replace(/٪/g, '%')

@@ -8,11 +8,11 @@ import { waitForTimeout } from '@/lib/waitForTimeout';
 
 const WORD_INTERVAL_MS = 250;
 
-/** Imitates a learner who drops the endings of longer words, and skips every seventh word. */
+/** Imitates a learner who drops the final -s of longer words, and skips every sixth word. */
 function imitateLearner(lineText: string): string {
   return splitWords(lineText)
-    .filter((_, index) => index % 7 !== 6)
-    .map((word) => word.replace(/(?<=\w{3}[^s])(ed|s)$/, ''))
+    .filter((_, index) => index % 6 !== 2)
+    .map((word) => word.replace(/(?<=\w{3}[^aeiosu'’])s$/, ''))
     .join(' ');
 }
 
