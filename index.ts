@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
-import { createDeviceServices } from '@/lib/services/deviceServices';
+import { createDeviceServices } from '@/app/deviceServices';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {

@@ -7,17 +7,22 @@ import { usePalette } from '@/theme';
 import { buildNavigationTheme } from '@/theme/navigationTheme';
 
 import { TabNavigator } from './(tabs)/TabNavigator';
+import { GameScreen } from './games/GameScreen';
 import { linking } from './linking';
 import { NoteEditorScreen } from './notes/NoteEditorScreen';
 import { NotesScreen } from './notes/NotesScreen';
+import { PhraseSearchScreen } from './phraseSearch/PhraseSearchScreen';
 import { PlayerScreen } from './player/PlayerScreen';
 import { PlaylistDetailScreen } from './playlists/PlaylistDetailScreen';
 import { PlaylistsScreen } from './playlists/PlaylistsScreen';
+import { HistoryScreen } from './progress/HistoryScreen';
+import { RecordingsScreen } from './recordings/RecordingsScreen';
 import { renderInErrorBoundary } from './ScreenErrorBoundary';
 import { LanguagePickerScreen } from './settings/LanguagePickerScreen';
 import { RemoveAdsScreen } from './settings/RemoveAdsScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { TermsScreen } from './settings/TermsScreen';
+import { WordEditorScreen } from './vocabulary/WordEditorScreen';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -30,8 +35,13 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Player" component={PlayerScreen} />
         <Stack.Screen name="Playlists" component={PlaylistsScreen} />
         <Stack.Screen name="PlaylistDetail" component={PlaylistDetailScreen} />
+        <Stack.Screen name="WordEditor" component={WordEditorScreen} />
+        <Stack.Screen name="Game" component={GameScreen} />
+        <Stack.Screen name="Recordings" component={RecordingsScreen} />
         <Stack.Screen name="Notes" component={NotesScreen} />
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="PhraseSearch" component={PhraseSearchScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="RemoveAds" component={RemoveAdsScreen} />
         <Stack.Screen name="Terms" component={TermsScreen} />

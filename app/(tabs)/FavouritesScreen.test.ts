@@ -12,7 +12,7 @@ async function openWithFavouriteVideo(options) {
 }
 
 function removeWithScreenReader() {
-  return fireEvent(screen.getByText(VIDEO_TITLE), 'accessibilityAction', {
+  return fireEvent(screen.getByRole('button', { name: /^Your hometown/ }), 'accessibilityAction', {
     nativeEvent: { actionName: 'remove' },
   });
 }

@@ -17,6 +17,18 @@ export function MeScreen(): ReactNode {
             onPress={() => navigation.navigate('Notes')}
           />
           <ListRow
+            icon="microphone"
+            tone="orange"
+            title="Recordings"
+            onPress={() => navigation.navigate('Recordings')}
+          />
+          <ListRow
+            icon="clock-rotate-left"
+            tone="green"
+            title="History"
+            onPress={() => navigation.navigate('History')}
+          />
+          <ListRow
             icon="gear"
             tone="purple"
             title="Settings"

@@ -11,6 +11,7 @@ import { BrowseScreen } from './BrowseScreen';
 import { FavouritesScreen } from './FavouritesScreen';
 import { HomeFeedScreen } from './HomeFeedScreen';
 import { MeScreen } from './MeScreen';
+import { VocabularyScreen } from './VocabularyScreen';
 
 const TAB_BAR_HEIGHT = 56;
 const TAB_ICONS: Record<keyof TabParamList, string> = {
@@ -43,6 +44,7 @@ export function TabNavigator(): ReactNode {
     >
       <Tab.Screen name="Home" component={HomeFeedScreen} />
       <Tab.Screen name="Browse" component={BrowseScreen} />
+      <Tab.Screen name="Vocabulary" component={VocabularyScreen} />
       <Tab.Screen name="Favourites" component={FavouritesScreen} />
       <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>

@@ -1,11 +1,22 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, ErrorState, ItemList, SectionTitle, Skeleton } from '@/components/ui';
+import { PhraseSearchRow } from '@/components/phraseSearch/PhraseSearchRow';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ErrorState,
+  ItemList,
+  SectionTitle,
+  Skeleton,
+} from '@/components/ui';
 import { useCatalogueRefresh } from '@/hooks/catalogue/useCatalogueRefresh';
 import { useVideoList } from '@/hooks/catalogue/useVideoList';
 import type { Video } from '@/lib/api/types';
 import { hasActiveFilter, type VideoFilters } from '@/lib/catalogue/filters';
+import { spacingScale } from '@/theme';
 
 import { ConnectionNotice } from './ConnectionNotice';
 import { HostAttribution } from './HostAttribution';
@@ -54,6 +65,11 @@ export function BrowseResults({ filters, onClearFilters }: Props): ReactNode {
         <>
           {videos.length > 0 && <ConnectionNotice hasFailed={hasFailed} />}
           {!isFiltered && <PlaylistCarousel />}
+          {filters.q !== undefined && (
+            <Card style={styles.phraseSearch}>
+              <PhraseSearchRow phrase={filters.q} />
+            </Card>
+          )}
           <SectionTitle title="Videos" />
         </>
       }
@@ -75,3 +91,11 @@ export function BrowseResults({ filters, onClearFilters }: Props): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  phraseSearch: {
+    marginHorizontal: spacingScale.lg,
+    marginTop: spacingScale.sm,
+    paddingVertical: spacingScale.sm,
+  },
+});

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, IconTile, TouchableCard, type TouchableProps } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Playlist } from '@/lib/api/types';
-import { formatCount } from '@/lib/text/format';
 import { spacingScale, type Tone } from '@/theme';
+
+import { PlaylistProgress } from './PlaylistProgress';
 
 const TILE_TONES: readonly Tone[] = ['purple', 'green', 'orange', 'blue'];
 
@@ -26,19 +27,17 @@ export function PlaylistCard({ playlist, layout, ...touchableProps }: Props): Re
     >
       <IconTile icon="list-ul" tone={tone} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
           {playlist.title}
         </AppText>
-        <AppText variant="caption" color="textMuted">
-          {formatCount(playlist.videoIds.length, 'video')}
-        </AppText>
+        <PlaylistProgress videoIds={playlist.videoIds} />
       </View>
     </TouchableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, width: 184, padding: spacingScale.md },
+  tile: { flexGrow: 1, width: 200, padding: spacingScale.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -46,5 +45,6 @@ const styles = StyleSheet.create({
     marginHorizontal: spacingScale.lg,
     marginVertical: spacingScale.xs,
   },
+  title: { flexGrow: 1 },
   text: { flexGrow: 1, flexShrink: 1, gap: spacingScale.xs },
 });

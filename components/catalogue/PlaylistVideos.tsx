@@ -9,6 +9,7 @@ import { spacingScale } from '@/theme';
 
 import { ConnectionNotice } from './ConnectionNotice';
 import { HostAttribution } from './HostAttribution';
+import { PlaylistProgress } from './PlaylistProgress';
 import { VideoRow } from './VideoRow';
 
 interface Props {
@@ -30,10 +31,10 @@ export function PlaylistVideos({ playlist, hasFailed }: Props): ReactNode {
             <AppText role="heading" variant="section">
               {playlist.title}
             </AppText>
-            <AppText color="textMuted">
-              {formatCount(videos.length, 'video')} ·{' '}
-              {formatCount(Math.ceil(totalSeconds / 60), 'minute')}
+            <AppText color="textSecondary">
+              {formatCount(Math.ceil(totalSeconds / 60), 'minute')} in total
             </AppText>
+            <PlaylistProgress videoIds={videos.map(({ id }) => id)} />
           </Card>
           <ConnectionNotice hasFailed={hasFailed} />
         </>

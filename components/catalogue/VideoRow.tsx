@@ -12,12 +12,19 @@ import { VideoThumbnail } from './VideoThumbnail';
 const THUMBNAIL_WIDTH = 144;
 const UNAVAILABLE_LABEL = 'No longer available';
 
-interface Props extends Omit<TouchableProps, 'children' | 'style'> {
+export interface VideoRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   video: Video;
   isUnavailable?: boolean;
+  /** Replaces the subject and pace. */
+  caption?: string;
 }
 
-export function VideoRow({ video, isUnavailable = false, ...touchableProps }: Props): ReactNode {
+export function VideoRow({
+  video,
+  isUnavailable = false,
+  caption,
+  ...touchableProps
+}: VideoRowProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (
@@ -43,7 +50,7 @@ export function VideoRow({ video, isUnavailable = false, ...touchableProps }: Pr
           {video.title}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {isUnavailable ? UNAVAILABLE_LABEL : formatVideoSummary(video)}
+          {isUnavailable ? UNAVAILABLE_LABEL : (caption ?? formatVideoSummary(video))}
         </AppText>
       </View>
     </Touchable>

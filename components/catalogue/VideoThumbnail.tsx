@@ -3,7 +3,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge } from '@/components/ui';
+import { AppText, Badge, LinearProgress } from '@/components/ui';
+import { useWatchedFraction } from '@/hooks/progress/useWatchHistory';
 import type { Video } from '@/lib/api/types';
 import { formatBandRange, formatVideoDuration } from '@/lib/catalogue/labels';
 import { createThemedStyles, maxFontScales, radii, spacingScale, usePalette } from '@/theme';
@@ -16,6 +17,7 @@ interface Props {
 export function VideoThumbnail({ video, width }: Props): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const watchedFraction = useWatchedFraction(video.id);
   return (
     <View style={[styles.frame, { width }]}>
       <Image
@@ -33,6 +35,11 @@ export function VideoThumbnail({ video, width }: Props): ReactNode {
         >
           {formatVideoDuration(video)}
         </AppText>
+        {watchedFraction > 0 && (
+          <View style={styles.progress}>
+            <LinearProgress label="Watched" fraction={watchedFraction} height={4} />
+          </View>
+        )}
       </LinearGradient>
     </View>
   );
@@ -46,6 +53,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radii.control,
     backgroundColor: palette.inset,
   },
+  progress: { width: '100%', paddingTop: spacingScale.xs },
   overlay: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { StoredPlaylistRow } from '@/components/catalogue/StoredPlaylistRow';
+import { StoredVideoRow } from '@/components/catalogue/StoredVideoRow';
 import { AppText, Icon, type TouchableProps } from '@/components/ui';
 import type { Favourite } from '@/lib/favourites/favourite';
 import { removeFavourite } from '@/stores/favouritesStore';
 import { createThemedStyles, spacingScale } from '@/theme';
-
-import { FavouritePlaylist, FavouriteVideo } from './FavouriteContent';
 
 export function FavouriteRow({ favourite }: { favourite: Favourite }): ReactNode {
   const styles = useStyles();
@@ -16,7 +16,6 @@ export function FavouriteRow({ favourite }: { favourite: Favourite }): ReactNode
     accessibilityActions: [{ name: 'remove', label: 'Remove from favourites' }],
     onAccessibilityAction: handleRemove,
   };
-  const Content = favourite.kind === 'video' ? FavouriteVideo : FavouritePlaylist;
   return (
     <Swipeable
       // A recycled row must not inherit the swipe offset of the removed one.
@@ -32,7 +31,11 @@ export function FavouriteRow({ favourite }: { favourite: Favourite }): ReactNode
         </View>
       )}
     >
-      <Content refId={favourite.refId} {...swipeAlternatives} />
+      {favourite.kind === 'video' ? (
+        <StoredVideoRow videoId={favourite.refId} {...swipeAlternatives} />
+      ) : (
+        <StoredPlaylistRow playlistId={favourite.refId} {...swipeAlternatives} />
+      )}
     </Swipeable>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Badge, Card, Icon, IconTile, Touchable } from '@/components/ui';
+import { VideoMoment } from '@/components/shared/VideoMoment';
+import { AppText, Badge, Card, IconTile, Touchable } from '@/components/ui';
 import { usePlayerSession } from '@/hooks/player/usePlayerSession';
 import { useTranslation } from '@/hooks/translation/useTranslation';
 import { useAddWord } from '@/hooks/vocabulary/useAddWord';
 import type { VideoWord } from '@/lib/api/types';
 import { buildWordDraft, type WordOccurrence } from '@/lib/lookup/wordDraft';
-import { formatDuration } from '@/lib/text/format';
 import { spacingScale } from '@/theme';
 
 interface Props {
@@ -42,10 +42,7 @@ export function VideoWordRow({
         <View style={styles.row}>
           <AppText variant="button">{word}</AppText>
           {cefrLevel && <Badge label={cefrLevel} tone="purple" />}
-          <Icon name="play" size={10} color="primary" />
-          <AppText variant="captionStrong" color="primary">
-            {formatDuration(occurrence.line.startMs)}
-          </AppText>
+          <VideoMoment timeMs={occurrence.line.startMs} />
         </View>
         {translation !== undefined && <AppText variant="label">{translation}</AppText>}
         <AppText color="textSecondary">{meaningEn}</AppText>

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { PhraseSearchRow } from '@/components/phraseSearch/PhraseSearchRow';
 import { EmphasizedText } from '@/components/shared/EmphasizedText';
 import { AppText, BottomSheet, Button, ButtonRow } from '@/components/ui';
 import { useEnglishEntry } from '@/hooks/lookup/useEnglishEntry';
@@ -64,6 +65,7 @@ export function WordSheet({ occurrence, listedWord, onClose }: Props): ReactNode
           </AppText>
           <EmphasizedText text={occurrence.line.text} phrase={occurrence.form} />
         </View>
+        <PhraseSearchRow phrase={occurrence.form} excludeVideoId={occurrence.line.videoId} />
         {entry && (
           <OtherSenses
             occurrence={occurrence}

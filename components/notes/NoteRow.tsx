@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { VideoTitle } from '@/components/catalogue/VideoTitle';
-import { AppText, Card, Icon, IconButton, Touchable } from '@/components/ui';
+import { VideoMoment } from '@/components/shared/VideoMoment';
+import { AppText, Card, IconButton, Touchable } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { NoteSummary } from '@/lib/notes/note';
-import { formatDuration } from '@/lib/text/format';
 import { spacingScale } from '@/theme';
 
 export function NoteRow({ note }: { note: NoteSummary }): ReactNode {
@@ -27,19 +27,9 @@ export function NoteRow({ note }: { note: NoteSummary }): ReactNode {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {firstLine}
         </AppText>
-        <View style={styles.source}>
-          {timestampMs !== null && (
-            <>
-              <Icon name="play" size={10} color="primary" />
-              <AppText variant="captionStrong" color="primary">
-                {formatDuration(timestampMs)}
-              </AppText>
-            </>
-          )}
-          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.videoTitle}>
-            {videoId === null ? 'General note' : <VideoTitle videoId={videoId} />}
-          </AppText>
-        </View>
+        <VideoMoment timeMs={timestampMs}>
+          {videoId === null ? 'General note' : <VideoTitle videoId={videoId} />}
+        </VideoMoment>
       </Touchable>
       <IconButton
         icon="pen-to-square"
@@ -60,6 +50,4 @@ const styles = StyleSheet.create({
     paddingRight: spacingScale.xs,
   },
   content: { flex: 1, justifyContent: 'center', gap: spacingScale.xs },
-  source: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  videoTitle: { flex: 1 },
 });

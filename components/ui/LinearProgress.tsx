@@ -7,9 +7,10 @@ interface Props {
   label: string;
   /** From 0 to 1. */
   fraction: number;
+  height?: number;
 }
 
-export function LinearProgress({ label, fraction }: Props): ReactNode {
+export function LinearProgress({ label, fraction, height = 8 }: Props): ReactNode {
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
   return (
@@ -20,7 +21,7 @@ export function LinearProgress({ label, fraction }: Props): ReactNode {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.track, { height }]}
     >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
@@ -29,7 +30,6 @@ export function LinearProgress({ label, fraction }: Props): ReactNode {
 
 const useStyles = createThemedStyles((palette) => ({
   track: {
-    height: 8,
     overflow: 'hidden',
     borderRadius: radii.pill,
     backgroundColor: palette.border,

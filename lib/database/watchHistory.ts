@@ -13,6 +13,10 @@ export function findWatchEntry(executor: SqlExecutor, videoId: string): Promise<
   return executor.selectFirst('SELECT * FROM watchHistory WHERE videoId = ?', [videoId]);
 }
 
+export function listWatchEntries(executor: SqlExecutor): Promise<WatchEntry[]> {
+  return executor.selectAll('SELECT * FROM watchHistory ORDER BY watchedAt DESC');
+}
+
 export async function saveWatchEntry(executor: SqlExecutor, entry: WatchEntry): Promise<void> {
   await insertRows(
     executor,

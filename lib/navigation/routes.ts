@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PhraseQuery } from '@/lib/api/lines';
 import type { VideoFilters } from '@/lib/catalogue/filters';
 import type { GameKind } from '@/lib/games/gameKinds';
 import type { PlayerActivity } from '@/lib/playback/activity';
@@ -32,6 +33,8 @@ export type StackParamList = {
   Notes: { videoId: string; timestampMs: number } | undefined;
   NoteEditor: { noteId?: string; videoId?: string; timestampMs?: number } | undefined;
   Recordings: undefined;
+  History: undefined;
+  PhraseSearch: PhraseQuery;
   Settings: undefined;
   RemoveAds: undefined;
   Terms: undefined;
