@@ -1,9 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 
-import { normalizeText } from '@/lib/text/normalize';
 import { splitWords } from '@/lib/text/tokenize';
 
-import { alignWords, isInRange } from './alignWords';
+import { alignWords } from './alignWords';
 import type { Blank } from './blanks';
 import type { DrillScore } from './drillResult';
 import { type Grade, gradeAnswer } from './gradeAnswer';
@@ -33,7 +32,7 @@ export function gradeBlanks(
 function pairBySimilarity(expectedWords: string[], actualWords: string[]): string[] {
   const pairs = expectedWords.flatMap((expected, expectedIndex) =>
     actualWords.map((actual, actualIndex) => {
-      const editCount = distance(normalizeText(expected), normalizeText(actual));
+      const editCount = distance(expected.toLowerCase(), actual.toLowerCase());
       const editRatio = editCount / Math.max(expected.length, actual.length);
       return { expectedIndex, actualIndex, actual, editRatio };
     }),
@@ -50,24 +49,28 @@ function pairBySimilarity(expectedWords: string[], actualWords: string[]): strin
   return answers;
 }
 
-/** Marks every word of the line as one blank. A missing or extra word does not shift the rest. */
-export function gradeDictation(lineText: string, typedText: string): GradedBlank[] {
-  const [lineWords, typedWords] = [splitWords(lineText), splitWords(typedText)];
+/** Returns what was typed for each unmatched word of the line, by the word's index. */
+function findWrongAnswers(lineWords: string[], typedWords: string[]): Map<number, string> {
   const matches = alignWords(lineWords, typedWords);
-
-  return lineWords.map((word, index) => {
-    const blank = { startIndex: index, endIndex: index + 1, expectedText: word };
-    if (matches.some(({ expected }) => isInRange(index, expected))) {
-      return { ...blank, actualText: word, isCorrect: true };
-    }
-    const previousMatch = matches.findLast(({ expected }) => expected.endIndex <= index);
-    const nextMatch = matches.find(({ expected }) => expected.startIndex > index);
+  // There is one gap before each match, and one after the last.
+  const entries = [...matches, undefined].flatMap((nextMatch, matchIndex) => {
+    const previousMatch = matches[matchIndex - 1];
     const gapStartIndex = previousMatch?.expected.endIndex ?? 0;
-    const gapAnswers = pairBySimilarity(
+    return pairBySimilarity(
       lineWords.slice(gapStartIndex, nextMatch?.expected.startIndex),
       typedWords.slice(previousMatch?.actual.endIndex, nextMatch?.actual.startIndex),
-    );
-    return gradeBlank(lineWords, blank, gapAnswers[index - gapStartIndex] ?? '');
+    ).map((answer, offset) => [gapStartIndex + offset, answer] as const);
+  });
+  return new Map(entries);
+}
+
+/** Marks every word of the line as one blank. A missing or extra word does not shift the rest. */
+export function gradeDictation(lineText: string, typedText: string): GradedBlank[] {
+  const lineWords = splitWords(lineText);
+  const wrongAnswers = findWrongAnswers(lineWords, splitWords(typedText));
+  return lineWords.map((word, index) => {
+    const blank = { startIndex: index, endIndex: index + 1, expectedText: word };
+    return gradeBlank(lineWords, blank, wrongAnswers.get(index) ?? word);
   });
 }
 

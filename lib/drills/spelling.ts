@@ -3,7 +3,7 @@ import spellingList from 'american-english';
 /** The list pairs these with a different word, or with a spelling that examiners reject. */
 const FALSE_PAIR_PATTERN = /^(philtres?|groynes?|tonnes?|flier|gaug\w+|(mini)?buses|gases)$/;
 const ENDING_PATTERN = /(s|ed|ing|ly)$/;
-const UNLISTED_SPELLINGS = new Map(
+const ADDITIONAL_SPELLINGS = new Map(
   Object.entries({
     acknowledgement: 'acknowledgment',
     adviser: 'advisor',
@@ -21,6 +21,7 @@ const UNLISTED_SPELLINGS = new Map(
     learnt: 'learned',
     liquorice: 'licorice',
     maths: 'math',
+    misspelt: 'misspelled',
     mr: 'mister',
     mum: 'mom',
     ok: 'okay',
@@ -53,10 +54,9 @@ const AMBIGUOUS_US_SPELLINGS = new Map(
 );
 
 function findUsSpelling(term: string): string | undefined {
+  if (ADDITIONAL_SPELLINGS.has(term)) return ADDITIONAL_SPELLINGS.get(term);
   // The package looks words up in a plain object, which inherits `constructor`.
-  if (!spellingList.hasUSDifference(term) || term in Object.prototype) {
-    return UNLISTED_SPELLINGS.get(term);
-  }
+  if (!spellingList.hasUSDifference(term) || term in Object.prototype) return undefined;
   if (FALSE_PAIR_PATTERN.test(term) || AMBIGUOUS_US_SPELLINGS.has(term)) return undefined;
   const usSpelling = spellingList.toUS(term).trim();
   // A few listed pairs differ in inflection, such as `snowploughs` and `snowplow`.
