@@ -1,5 +1,6 @@
 import playerPageAsset from '@/assets/player.html';
 import { SponsorBanner } from '@/components/ads/SponsorBanner';
+import { DeviceDateTimeDialog } from '@/components/shared/DeviceDateTimeDialog';
 import { createApiClient } from '@/lib/api/client';
 import { StoreBilling } from '@/lib/services/billing/storeBilling';
 import { createWebSocketCatalogueUpdates } from '@/lib/services/catalogueUpdates/webSocketCatalogueUpdates';
@@ -11,6 +12,7 @@ import { readTextAsset } from '@/lib/services/player/readTextAsset';
 import { deviceRecognizer } from '@/lib/services/recognizer/deviceRecognizer';
 import { deviceRecorder } from '@/lib/services/recorder/deviceRecorder';
 import { deviceRecordingFiles } from '@/lib/services/recordingFiles/deviceRecordingFiles';
+import { deviceReminderScheduler } from '@/lib/services/reminders/deviceReminderScheduler';
 import type { Services } from '@/lib/services/services';
 import { deviceSpeechSynthesizer } from '@/lib/services/speechSynthesizer/deviceSpeechSynthesizer';
 
@@ -26,6 +28,8 @@ export function createDeviceServices(apiUrl: string): Services {
     recorder: deviceRecorder,
     recordingFiles: deviceRecordingFiles,
     billing: new StoreBilling(),
+    reminderScheduler: deviceReminderScheduler,
+    DateTimeDialog: DeviceDateTimeDialog,
     AdBanner: SponsorBanner,
     fileExchange: deviceFileExchange,
   };

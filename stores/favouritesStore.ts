@@ -17,11 +17,15 @@ const store = createPersistedStore(
   v.object({ favourites: v.optional(v.array(favouriteSchema), []) }),
 );
 
-export const { useStore: useFavouritesStore, hydrateStore: hydrateFavourites } = store;
+export const {
+  useStore: useFavouritesStore,
+  hydrateStore: hydrateFavourites,
+  saveState: saveFavourites,
+} = store;
 
 export function insertFavourites(added: Favourite[]): Promise<void> {
   const { favourites } = useFavouritesStore.getState();
-  return store.saveState({ favourites: mergeFavourites(favourites, added) });
+  return saveFavourites({ favourites: mergeFavourites(favourites, added) });
 }
 
 export function addFavourite({ kind, refId }: FavouriteTarget): void {

@@ -6,6 +6,8 @@ import { AdSlot } from '@/components/ads/AdSlot';
 import { ConnectionNotice } from '@/components/catalogue/ConnectionNotice';
 import { HostAttribution } from '@/components/catalogue/HostAttribution';
 import { VideoCarousel } from '@/components/catalogue/VideoCarousel';
+import { StreakCounter } from '@/components/coach/StreakCounter';
+import { TodayCard } from '@/components/coach/TodayCard';
 import { FloatingChip } from '@/components/shared/FloatingChip';
 import { EmptyState, ErrorState, ScreenContainer, ScreenHeader } from '@/components/ui';
 import { useCatalogueRefresh } from '@/hooks/catalogue/useCatalogueRefresh';
@@ -28,7 +30,9 @@ export function HomeFeedScreen(): ReactNode {
 
   return (
     <ScreenContainer hasBottomBar>
-      <ScreenHeader title="Clipband" />
+      <ScreenHeader title="Clipband">
+        <StreakCounter />
+      </ScreenHeader>
       <View style={styles.body}>
         <ScrollView
           ref={scrollViewRef}
@@ -49,6 +53,7 @@ export function HomeFeedScreen(): ReactNode {
           {!isEmpty && (
             <>
               <ConnectionNotice hasFailed={latest.hasFailed} />
+              <TodayCard />
               <VideoCarousel />
               {CATEGORIES.map((category) => (
                 <VideoCarousel key={category} category={category} />

@@ -10,8 +10,8 @@ import {
   Skeleton,
 } from '@/components/ui';
 import { useWatchHistory } from '@/hooks/progress/useWatchHistory';
-import type { WatchEntry } from '@/lib/database/watchHistory';
 import type { StackScreenProps } from '@/lib/navigation/routes';
+import type { WatchEntry } from '@/lib/playback/watchEntry';
 import { formatDuration } from '@/lib/text/format';
 
 function formatResumeCaption({ watchedFraction, positionMs }: WatchEntry): string {

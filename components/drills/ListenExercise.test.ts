@@ -50,7 +50,6 @@ test('stores the line, the mistake types and the local date with the result', as
       lineStartMs: 1000,
       lineText: LINE_TEXTS[0],
       errorTypes: ['verbEnding', 'plural'],
-      localDate: '2027-01-08',
     },
   ]);
 });

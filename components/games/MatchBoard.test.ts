@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findMyWord, listAllMyWords } from '@/lib/database/myWords';
-import { listWordAnswerTotals } from '@/lib/database/wordAnswerTotals';
+import { listPracticeDays } from '@/lib/database/practiceDays';
 import { launchGame, pressButtons, pressDuringWrite } from '@/test/support/vocabulary';
 import { buildMyWords, FIVE_MEANINGS } from '@/test/support/wordFactories';
 
@@ -39,7 +39,7 @@ test('counts wrong pairs against a word once a round', async () => {
 
   await pressButtons('harbour', 'alquiler', /^harbour/, 'mercado');
 
-  expect(await listWordAnswerTotals(database)).toMatchObject([{ answerCount: 1 }]);
+  expect(await listPracticeDays(database)).toMatchObject([{ wordCount: 1 }]);
 });
 
 test('clears a missed word when it is matched later, without promoting it', async () => {
@@ -75,7 +75,7 @@ test('accepts the next pair while an answer is being saved', async () => {
 
   await pressDuringWrite(device, 'harbour', 'puerto', 'alquiler', 'rent');
 
-  expect(await listWordAnswerTotals(device.database)).toMatchObject([{ correctCount: 2 }]);
+  expect(await listPracticeDays(device.database)).toMatchObject([{ wordCount: 2 }]);
 });
 
 test('returns a pair to the board when its write fails', async () => {

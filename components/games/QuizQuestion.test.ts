@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { listAllMyWords } from '@/lib/database/myWords';
-import { listWordAnswerTotals } from '@/lib/database/wordAnswerTotals';
+import { listPracticeDays } from '@/lib/database/practiceDays';
 import { pressButton } from '@/test/support/actions';
 import {
   launchGame,
@@ -71,7 +71,6 @@ test('counts only the first of two quick choices', async () => {
 
   await pressDuringWrite(device, wrongOption, correctOption);
 
-  expect(await listWordAnswerTotals(device.database)).toMatchObject([
-    { answerCount: 1, correctCount: 0 },
-  ]);
+  expect(await listPracticeDays(device.database)).toMatchObject([{ wordCount: 1 }]);
+  expect((await listAllMyWords(device.database)).map(({ box }) => box)).not.toContain('reviewing');
 });

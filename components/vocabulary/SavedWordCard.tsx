@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PhraseSearchRow } from '@/components/phraseSearch/PhraseSearchRow';
 import { SpeakerButton } from '@/components/shared/SpeakerButton';
 import { AppText, Badge, Card } from '@/components/ui';
 import { useLocalDate } from '@/hooks/useLocalDate';
@@ -29,6 +30,10 @@ export function SavedWordCard({ word }: { word: MyWord }): ReactNode {
         <SpeakerButton text={word.word} />
       </View>
       <SourceLine word={word} align="left" />
+      <PhraseSearchRow
+        phrase={word.sourceForm ?? word.word}
+        excludeVideoId={word.sourceVideoId ?? undefined}
+      />
     </Card>
   );
 }

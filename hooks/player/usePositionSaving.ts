@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { WATCH_HISTORY_QUERY_KEY } from '@/hooks/queryKeys';
 import { useDatabase } from '@/hooks/useDatabase';
 import type { Video } from '@/lib/api/types';
-import { saveWatchEntry } from '@/lib/database/watchHistory';
+import { upsertWatchEntries } from '@/lib/database/watchHistory';
 import { logFailure } from '@/lib/logging';
 import type { PlaybackController } from '@/lib/playback/playbackController';
 import { getWatchedFraction } from '@/lib/playback/timeline';
@@ -23,12 +23,14 @@ export function usePositionSaving(
     async function savePosition(): Promise<void> {
       if (!controller.store.getState().hasPlayed) return;
       const positionMs = controller.getTimeMs();
-      await saveWatchEntry(database, {
-        videoId,
-        positionMs,
-        watchedFraction: getWatchedFraction(positionMs, durationSec * 1000),
-        watchedAt: new Date().toISOString(),
-      }).catch(logFailure('saving the position'));
+      await upsertWatchEntries(database, [
+        {
+          videoId,
+          positionMs,
+          watchedFraction: getWatchedFraction(positionMs, durationSec * 1000),
+          watchedAt: new Date().toISOString(),
+        },
+      ]).catch(logFailure('saving the position'));
     }
 
     // Other screens reload only once playback stops, so that they never delay a highlight.

@@ -2,7 +2,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { WATCH_HISTORY_QUERY_KEY } from '@/hooks/queryKeys';
 import { useDatabase } from '@/hooks/useDatabase';
-import { listWatchEntries, type WatchEntry } from '@/lib/database/watchHistory';
+import { listWatchEntries } from '@/lib/database/watchHistory';
+import type { WatchEntry } from '@/lib/playback/watchEntry';
 
 /** Entries by video id, most recently watched first. */
 type WatchHistory = ReadonlyMap<string, WatchEntry>;

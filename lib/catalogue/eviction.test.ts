@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { evictResponses, saveCachedResponse } from '@/lib/database/responses';
 import { saveSyncState } from '@/lib/database/syncState';
 import { evictVideos, upsertVideos } from '@/lib/database/videos';
-import { saveWatchEntry } from '@/lib/database/watchHistory';
+import { upsertWatchEntries } from '@/lib/database/watchHistory';
 import { createTestDataSources } from '@/test/support/dataSources';
 import { buildVideo, NOW } from '@/test/support/factories';
 
@@ -33,12 +33,14 @@ test('keeps the videos that learner data refers to when the cache is over its li
     ['favourite', 'unreferenced', 'watched'].map((id) => buildVideo({ id })),
     0,
   );
-  await saveWatchEntry(database, {
-    videoId: 'watched',
-    positionMs: 0,
-    watchedFraction: 0,
-    watchedAt: NOW.toISOString(),
-  });
+  await upsertWatchEntries(database, [
+    {
+      videoId: 'watched',
+      positionMs: 0,
+      watchedFraction: 0,
+      watchedAt: NOW.toISOString(),
+    },
+  ]);
 
   await evictVideos(database, 0, ['favourite']);
 

@@ -1,7 +1,8 @@
 import type { DrillResult } from '@/lib/drills/drillResult';
 
-import type { SqlExecutor } from './database';
+import type { Database, SqlExecutor } from './database';
 import { insertRows } from './insertRows';
+import { recordPractice } from './practiceDays';
 
 type DrillResultRow = Omit<DrillResult, 'errorTypes'> & { errorTypes: string };
 
@@ -11,6 +12,17 @@ export function insertDrillResults(
   results: readonly DrillResult[],
 ): Promise<number> {
   return insertRows(executor, 'drillResults', results);
+}
+
+/** Saves new attempts, and counts them towards the day on which they were made. */
+export function saveDrillResults(
+  database: Database,
+  results: readonly DrillResult[],
+): Promise<void> {
+  return database.runTransaction(async (executor) => {
+    await insertDrillResults(executor, results);
+    for (const { at } of results) await recordPractice(executor, new Date(at), { lineCount: 1 });
+  });
 }
 
 /** Oldest first. */

@@ -8,8 +8,8 @@ import {
 } from '@/test/support/wordFactories';
 
 import {
-  countDueWords,
   findMyWordByForm,
+  getWordCounts,
   listAllMyWords,
   listMyWords,
   mergeMyWords,
@@ -39,7 +39,7 @@ test('counts overdue words as due', async () => {
     ),
   );
 
-  expect(await countDueWords(database, TODAY)).toBe(2);
+  expect((await getWordCounts(database, TODAY)).due).toBe(2);
 });
 
 test('pages from the newest word', async () => {

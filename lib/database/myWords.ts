@@ -1,8 +1,8 @@
 import { isSpellable } from '@/lib/games/spelling';
 import { normalizeText } from '@/lib/text/normalize';
+import { normalizeSearchText } from '@/lib/text/searchText';
 import { getMeaningKey } from '@/lib/vocabulary/meanings';
 import { type MyWord, myWordSchema, type WordBox } from '@/lib/vocabulary/myWord';
-import { normalizeSearchText } from '@/lib/vocabulary/searchText';
 import type { WordCounts } from '@/lib/vocabulary/wordCounts';
 import type { WordEdit } from '@/lib/vocabulary/wordFields';
 
@@ -151,8 +151,4 @@ export async function getWordCounts(executor: SqlExecutor, today: string): Promi
   );
   if (!counts) throw new Error(`The word count query returned no row: today=${today}`);
   return counts;
-}
-
-export async function countDueWords(executor: SqlExecutor, today: string): Promise<number> {
-  return (await getWordCounts(executor, today)).due;
 }

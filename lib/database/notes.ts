@@ -1,5 +1,5 @@
 import type { Note, NoteSummary } from '@/lib/notes/note';
-import { normalizeText } from '@/lib/text/normalize';
+import { normalizeSearchText } from '@/lib/text/searchText';
 
 import type { SqlExecutor } from './database';
 import { insertRows } from './insertRows';
@@ -17,7 +17,7 @@ export function upsertNotes(executor: SqlExecutor, notes: readonly Note[]): Prom
   const rows = notes.map((note) => ({
     ...note,
     firstLine: FIRST_LINE_PATTERN.exec(note.text)?.[0],
-    searchText: normalizeText(note.text),
+    searchText: normalizeSearchText(note.text),
   }));
   return insertRows(
     executor,
@@ -46,9 +46,9 @@ export function listNoteSummaries(
   return executor.selectAll(
     `SELECT id, videoId, timestampMs, firstLine FROM notes
      WHERE (?1 IS NULL OR videoId = ?1)
-       AND (?2 = '' OR instr(searchText, ?2) OR videoId IN (SELECT id FROM videos WHERE instr(searchTitle, ?2)))
+       AND (?2 = '' OR instr(searchText, ?2) OR videoId IN (SELECT id FROM videos WHERE instr(searchTitle, lower(?2))))
      ORDER BY updatedAt DESC LIMIT ?3`,
-    [videoId ?? null, normalizeText(query), limit],
+    [videoId ?? null, normalizeSearchText(query), limit],
   );
 }
 

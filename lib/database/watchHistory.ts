@@ -1,13 +1,7 @@
+import type { WatchEntry } from '@/lib/playback/watchEntry';
+
 import type { SqlExecutor } from './database';
 import { insertRows } from './insertRows';
-
-export interface WatchEntry {
-  videoId: string;
-  positionMs: number;
-  /** The furthest point that the learner has reached, from 0 to 1. */
-  watchedFraction: number;
-  watchedAt: string;
-}
 
 export function findWatchEntry(executor: SqlExecutor, videoId: string): Promise<WatchEntry | null> {
   return executor.selectFirst('SELECT * FROM watchHistory WHERE videoId = ?', [videoId]);
@@ -17,12 +11,17 @@ export function listWatchEntries(executor: SqlExecutor): Promise<WatchEntry[]> {
   return executor.selectAll('SELECT * FROM watchHistory ORDER BY watchedAt DESC');
 }
 
-export async function saveWatchEntry(executor: SqlExecutor, entry: WatchEntry): Promise<void> {
+/** Keeps the latest position and the furthest progress of each video. */
+export async function upsertWatchEntries(
+  executor: SqlExecutor,
+  entries: readonly WatchEntry[],
+): Promise<void> {
   await insertRows(
     executor,
     'watchHistory',
-    [entry],
-    `DO UPDATE SET positionMs = excluded.positionMs, watchedAt = excluded.watchedAt,
+    entries,
+    `DO UPDATE SET positionMs = iif(excluded.watchedAt >= watchedAt, excluded.positionMs, positionMs),
+       watchedAt = max(watchedAt, excluded.watchedAt),
        watchedFraction = max(watchedFraction, excluded.watchedFraction)`,
   );
 }

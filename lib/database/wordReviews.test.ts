@@ -3,7 +3,7 @@ import { createWordDatabase } from '@/test/support/wordDatabase';
 import { buildMyWord, TODAY } from '@/test/support/wordFactories';
 
 import { findMyWord } from './myWords';
-import { listWordAnswerTotals } from './wordAnswerTotals';
+import { listPracticeDays } from './practiceDays';
 import { listWordsToReview, saveWordAnswer } from './wordReviews';
 
 function saveAnswer(database, isCorrect, answeredAt) {
@@ -34,15 +34,15 @@ test('totals answers by local calendar day', async () => {
   await saveAnswer(database, false, new Date(2027, 0, 8, 23, 59));
   await saveAnswer(database, true, new Date(2027, 0, 9, 0, 1));
 
-  expect(await listWordAnswerTotals(database)).toEqual([
-    { localDate: '2027-01-08', answerCount: 2, correctCount: 1 },
-    { localDate: '2027-01-09', answerCount: 1, correctCount: 1 },
+  expect(await listPracticeDays(database)).toMatchObject([
+    { localDate: '2027-01-09', wordCount: 1 },
+    { localDate: '2027-01-08', wordCount: 2 },
   ]);
 });
 
 test('leaves the word unchanged when the day total cannot be written', async () => {
   const database = await createWordDatabase([buildMyWord()]);
-  await database.executeScript('DROP TABLE wordAnswerTotals');
+  await database.executeScript('DROP TABLE practiceDays');
 
   await expect(saveAnswer(database, true, NOW)).rejects.toThrow('no such table');
 

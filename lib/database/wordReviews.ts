@@ -1,10 +1,9 @@
-import { formatLocalDate } from '@/lib/localDate';
 import { applyAnswer, type WordAnswer } from '@/lib/vocabulary/applyAnswer';
 import type { MyWord } from '@/lib/vocabulary/myWord';
 
 import type { Database, SqlExecutor } from './database';
 import { findMyWord, MY_WORD_COLUMNS, updateMyWord } from './myWords';
-import { incrementWordAnswerTotal } from './wordAnswerTotals';
+import { recordPractice } from './practiceDays';
 
 interface ReviewSelection {
   today: string;
@@ -50,6 +49,6 @@ export function saveWordAnswer(
   return database.runTransaction(async (executor) => {
     const word = await findMyWord(executor, wordId);
     if (word) await updateMyWord(executor, applyAnswer(word, answer));
-    await incrementWordAnswerTotal(executor, formatLocalDate(answer.answeredAt), answer.isCorrect);
+    await recordPractice(executor, answer.answeredAt, { wordCount: 1 });
   });
 }

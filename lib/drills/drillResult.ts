@@ -1,25 +1,23 @@
 import * as v from 'valibot';
 
-import { ERROR_TYPES } from './errorTypes';
+import { idSchema, textSchema, timestampSchema, wholeNumberSchema } from '@/lib/fieldSchemas';
 
-const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+import { ERROR_TYPES } from './errorTypes';
 
 export const drillResultSchema = v.pipe(
   v.object({
-    id: v.pipe(v.string(), v.nonEmpty()),
-    videoId: v.pipe(v.string(), v.nonEmpty()),
-    lineIndex: countSchema,
-    lineStartMs: countSchema,
-    lineText: v.string(),
+    id: idSchema,
+    videoId: idSchema,
+    lineIndex: wholeNumberSchema,
+    lineStartMs: wholeNumberSchema,
+    lineText: textSchema,
     type: v.picklist(['listen', 'speak']),
-    correct: countSchema,
+    correct: wholeNumberSchema,
     /** Counts blanks for Listen and words for Speak. */
-    total: countSchema,
+    total: wholeNumberSchema,
     /** One element per wrong answer of a Listen drill. */
     errorTypes: v.array(v.picklist(ERROR_TYPES)),
-    at: v.pipe(v.string(), v.isoTimestamp()),
-    /** The phone's calendar day at that time. */
-    localDate: v.pipe(v.string(), v.isoDate()),
+    at: timestampSchema,
   }),
   v.check(({ correct, total }) => correct <= total, 'correct must not exceed total'),
 );

@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 
+import { idSchema, timestampSchema } from '@/lib/fieldSchemas';
+
 export const favouriteSchema = v.object({
-  id: v.string(),
+  id: idSchema,
   kind: v.picklist(['video', 'playlist']),
-  refId: v.string(),
-  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  refId: idSchema,
+  createdAt: timestampSchema,
 });
 
 export type Favourite = v.InferOutput<typeof favouriteSchema>;

@@ -24,6 +24,9 @@ export type TabParamList = {
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Welcome: undefined;
+  DailyPlan: undefined;
+  StudyGoal: undefined;
   Player: PlayerParams;
   Playlists: undefined;
   PlaylistDetail: { playlistId: string };

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { idSchema, textSchema, timestampSchema, wholeNumberSchema } from '@/lib/fieldSchemas';
+
 export const MAX_NOTE_LENGTH = 5000;
 
 /** Counts code points, so that an emoji is one character. */
@@ -8,7 +10,7 @@ export function getNoteLength(text: string): number {
 }
 
 export const noteTextSchema = v.pipe(
-  v.string(),
+  textSchema,
   v.trim(),
   v.nonEmpty('Write something before saving.'),
   v.check(
@@ -17,14 +19,16 @@ export const noteTextSchema = v.pipe(
   ),
 );
 
-export interface Note {
-  id: string;
-  videoId: string | null;
-  timestampMs: number | null;
-  text: string;
-  createdAt: string;
-  updatedAt: string;
-}
+export const noteSchema = v.object({
+  id: idSchema,
+  videoId: v.nullable(idSchema),
+  timestampMs: v.nullable(wholeNumberSchema),
+  text: noteTextSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export type Note = v.InferOutput<typeof noteSchema>;
 
 export type NoteDraft = Pick<Note, 'videoId' | 'timestampMs' | 'text'> & Partial<Note>;
 

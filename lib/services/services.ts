@@ -5,12 +5,14 @@ import type { SqlConnection } from '@/lib/database/database';
 
 import type { Billing } from './billing/billing';
 import type { CatalogueUpdates } from './catalogueUpdates/catalogueUpdates';
+import type { DateTimeDialogProps } from './dateTimeDialog/dateTimeDialog';
 import type { FileExchange } from './files/fileExchange';
 import type { NetworkMonitor } from './network/networkMonitor';
 import type { PlayerViewProps } from './player/playerView';
 import type { Recognizer } from './recognizer/recognizer';
 import type { Recorder } from './recorder/recorder';
 import type { RecordingFiles } from './recordingFiles/recordingFiles';
+import type { ReminderScheduler } from './reminders/reminderScheduler';
 import type { SpeechSynthesizer } from './speechSynthesizer/speechSynthesizer';
 
 /** Every outside capability of the app. An entry point creates them and passes them to `App`. */
@@ -28,4 +30,6 @@ export interface Services {
   /** Draws the content of the fixed-height ad slot. */
   AdBanner: ComponentType;
   fileExchange: FileExchange;
+  reminderScheduler: ReminderScheduler;
+  DateTimeDialog: ComponentType<DateTimeDialogProps>;
 }

@@ -11,11 +11,13 @@ import { hideToast } from '@/stores/toastStore';
 import type { FakeApiData } from '@/test/fakes/fakeApiData';
 import { FakeBilling } from '@/test/fakes/fakeBilling';
 import { FakeCatalogueUpdates } from '@/test/fakes/fakeCatalogueUpdates';
+import { FakeDateTimeDialog } from '@/test/fakes/FakeDateTimeDialog';
 import { FakeFileExchange } from '@/test/fakes/fakeFileExchange';
 import { createFakePlayerView } from '@/test/fakes/fakePlayerView';
 import { FakeRecognizer } from '@/test/fakes/fakeRecognizer';
 import { FakeRecorder } from '@/test/fakes/fakeRecorder';
 import { FakeRecordingFiles } from '@/test/fakes/fakeRecordingFiles';
+import { FakeReminderScheduler } from '@/test/fakes/fakeReminderScheduler';
 import { FakeSpeechSynthesizer } from '@/test/fakes/fakeSpeechSynthesizer';
 import { PlaceholderAdBanner } from '@/test/fakes/PlaceholderAdBanner';
 
@@ -50,6 +52,8 @@ async function createFakeDevice(apiData?: Partial<FakeApiData>) {
     recorder: new FakeRecorder(recordingFiles),
     recordingFiles,
     billing: new FakeBilling(),
+    reminderScheduler: new FakeReminderScheduler(),
+    DateTimeDialog: FakeDateTimeDialog,
     AdBanner: PlaceholderAdBanner,
     fileExchange: new FakeFileExchange(),
     PlayerView,

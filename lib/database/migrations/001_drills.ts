@@ -9,9 +9,9 @@ export const DRILL_TABLES = `
     correct INTEGER NOT NULL,
     total INTEGER NOT NULL,
     errorTypes TEXT NOT NULL, -- JSON array, one element per wrong answer
-    at TEXT NOT NULL,
-    localDate TEXT NOT NULL -- the phone's calendar day at that time, yyyy-MM-dd
+    at TEXT NOT NULL
   ) STRICT;
+  CREATE INDEX drillResultsByType ON drillResults (type, at);
 
   CREATE TABLE recordings (
     id TEXT PRIMARY KEY,

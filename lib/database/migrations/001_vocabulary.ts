@@ -29,10 +29,4 @@ export const VOCABULARY_TABLES = `
   CREATE INDEX myWordsByLastSeen ON myWords (lastSeenAt, dueDate);
   CREATE INDEX myWordsByMeaning ON myWords (meaningKey);
   CREATE INDEX myWordsBySpellability ON myWords (isSpellable);
-
-  CREATE TABLE wordAnswerTotals (
-    localDate TEXT PRIMARY KEY,
-    answerCount INTEGER NOT NULL,
-    correctCount INTEGER NOT NULL
-  ) STRICT;
 `;

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Card, LinearProgress } from '@/components/ui';
+import { countErrorTypes, ERROR_ADVICE, type ErrorType } from '@/lib/drills/errorTypes';
+import { spacingScale } from '@/theme';
+
+export function LostMarksCard({ errorTypes }: { errorTypes: readonly ErrorType[] }): ReactNode {
+  return (
+    <Card>
+      <AppText role="heading" variant="bodyStrong">
+        Where you lose marks
+      </AppText>
+      {errorTypes.length === 0 && (
+        <AppText color="textMuted">
+          Try the Listen drill on any video. Your most common mistakes will show here.
+        </AppText>
+      )}
+      {countErrorTypes(errorTypes).map(({ errorType, count }) => (
+        <View
+          key={errorType}
+          accessible
+          aria-label={`${ERROR_ADVICE[errorType].label}: ${count}`}
+          style={styles.row}
+        >
+          <AppText style={styles.label}>{ERROR_ADVICE[errorType].label}</AppText>
+          <View aria-hidden style={styles.bar}>
+            <LinearProgress label="Share of mistakes" fraction={count / errorTypes.length} />
+          </View>
+          <AppText variant="caption" color="textMuted" align="right" style={styles.count}>
+            {count}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.sm },
+  label: { flex: 5 },
+  bar: { flex: 6 },
+  count: { minWidth: spacingScale.xl },
+});
