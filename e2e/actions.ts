@@ -5,6 +5,7 @@ import type { Settings } from '@/lib/settings/settings';
 export const HOMETOWN_PATH = '/video/demo0000001';
 
 const LONG_PRESS_DURATION_MS = 600;
+const RESTORE_TIMEOUT_MS = 120_000;
 const ANIMATION_DURATION_MS = 500;
 
 /** Opens the app past the first-run screen. The settings apply to the first load only. */
@@ -56,6 +57,21 @@ export async function chooseOutcome(
     .getByRole('radio', { name: outcomeName, exact: true })
     .click();
   await page.keyboard.press('Escape');
+}
+
+export async function restoreBackup(page: Page, backupText: string): Promise<void> {
+  await openTab(page, 'Me');
+  await pressButton(page, /^Settings/);
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Restore backup'),
+  ]);
+  await fileChooser.setFiles({
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(backupText),
+  });
+  await page.getByText('Backup restored').waitFor({ timeout: RESTORE_TIMEOUT_MS });
 }
 
 export async function saveScreenshot(page: Page, name: string): Promise<void> {

@@ -53,7 +53,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radii.control,
     backgroundColor: palette.inset,
   },
-  progress: { width: '100%', paddingTop: spacingScale.xs },
+  progress: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   overlay: {
     flexDirection: 'row',
     flexWrap: 'wrap',

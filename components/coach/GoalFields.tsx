@@ -9,7 +9,7 @@ import { ExamDateRow } from './ExamDateRow';
 
 const BAND_CHOICES = TARGET_BANDS.map((band) => ({
   value: band,
-  label: band === 8 ? '8+' : String(band),
+  label: String(band),
 }));
 const MINUTE_CHOICES = DAILY_MINUTE_OPTIONS.map((minutes) => ({
   value: minutes,
@@ -26,6 +26,7 @@ export function GoalFields(): ReactNode {
         <ListRow icon="bullseye" tone="purple" title="Target band" />
         <ChipGroup
           label="Target band"
+          columnCount={4}
           choices={BAND_CHOICES}
           value={targetBand}
           onChange={(band) => updateSettings({ targetBand: band === targetBand ? null : band })}
@@ -35,6 +36,7 @@ export function GoalFields(): ReactNode {
         <ListRow icon="stopwatch" tone="green" title="Minutes a day" />
         <ChipGroup
           label="Minutes a day"
+          columnCount={5}
           choices={MINUTE_CHOICES}
           value={dailyMinutes}
           onChange={(minutes) => updateSettings({ dailyMinutes: minutes })}

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
+import { LONG_PRESS_DELAY_MS } from '@/constants/gestures';
 import { useSubtitleTextStyle } from '@/hooks/player/useSubtitleTextStyle';
 import type { SubtitleLine } from '@/lib/api/types';
 import type { WordOccurrence } from '@/lib/lookup/wordDraft';
 import type { WordMark } from '@/lib/lookup/wordIndex';
 import { tokenizeText } from '@/lib/text/tokenize';
 import { createThemedStyles } from '@/theme';
-
-const LONG_PRESS_DELAY_MS = 350;
 
 export interface WordLookupProps {
   getWordMark: (word: string) => WordMark;

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface Props extends Omit<TouchableProps, 'children' | 'style'> {
+interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
   isSelected?: boolean;
   trailingIcon?: string;
@@ -17,12 +17,13 @@ export function Chip({
   label,
   isSelected = false,
   trailingIcon,
+  style,
   ...touchableProps
 }: Props): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
-    <Touchable aria-label={label} style={styles.target} {...touchableProps}>
+    <Touchable aria-label={label} style={[styles.target, style]} {...touchableProps}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         <AppText variant="label" color={color} maxFontSizeMultiplier={maxFontScales.compact}>
           {label}

@@ -8,9 +8,17 @@ import type { ChoiceProps } from './choice';
 
 interface Props<Value> extends ChoiceProps<Value> {
   label: string;
+  /** Gives the chips equal widths. By default each is as wide as its label. */
+  columnCount?: number;
 }
 
-export function ChipGroup<Value>({ label, choices, value, onChange }: Props<Value>): ReactNode {
+export function ChipGroup<Value>({
+  label,
+  columnCount,
+  choices,
+  value,
+  onChange,
+}: Props<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map((choice) => (
@@ -20,6 +28,7 @@ export function ChipGroup<Value>({ label, choices, value, onChange }: Props<Valu
           aria-checked={choice.value === value}
           label={choice.label}
           isSelected={choice.value === value}
+          style={[styles.chip, columnCount !== undefined && { width: `${100 / columnCount}%` }]}
           onPress={() => onChange(choice.value)}
         />
       ))}
@@ -28,5 +37,6 @@ export function ChipGroup<Value>({ label, choices, value, onChange }: Props<Valu
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacingScale.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacingScale.xs },
+  chip: { paddingHorizontal: spacingScale.xs },
 });

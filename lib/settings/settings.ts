@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { localDateSchema } from '@/lib/fieldSchemas';
 
 export const PLAYBACK_RATES = [0.5, 0.75, 1, 1.25, 1.5] as const;
-export const TARGET_BANDS = [5, 5.5, 6, 6.5, 7, 7.5, 8] as const;
+export const TARGET_BANDS = [5, 5.5, 6, 6.5, 7, 7.5, 8, 8.5] as const;
 export const DAILY_MINUTE_OPTIONS = [5, 10, 15, 30, 45] as const;
 
 export const settingsSchema = v.object({
