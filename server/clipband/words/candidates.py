@@ -16,8 +16,6 @@ OTHER_EXAMPLE_LENGTH_FACTOR = 0.8
 
 class Candidate(NamedTuple):
     listed_word: ListedWord
-    difficulty: float
-    occurrence_count: int
     # The probability that the part of speech and the sense fit the example line.
     confidence: float
 
@@ -68,6 +66,4 @@ def build_candidate(index: TranscriptIndex, headword: str) -> Candidate:
         pronunciation=entry.pronunciation,
         cefr_level=entry.cefr_level,
     )
-    return Candidate(
-        listed_word, entry.difficulty, len(occurrences), probabilities[example_line_index]
-    )
+    return Candidate(listed_word, probabilities[example_line_index])

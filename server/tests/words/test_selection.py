@@ -92,9 +92,39 @@ async def test_band_selects_the_level(graded_line, build_list, band, expected_le
     assert {word.cefr_level for word in words} == {expected_level}
 
 
-@pytest.mark.parametrize(("line_count", "expected_size"), [(1, 10), (9, 20), (50, 30)])
-async def test_size_grows_with_the_transcript(graded_line, build_list, line_count, expected_size):
-    assert len(await build_list(*[graded_line] * line_count)) == expected_size
+@pytest.mark.parametrize(("suitable_count", "expected_size"), [(3, 10), (20, 20), (40, 30)])
+async def test_size_follows_the_number_of_words_that_suit_the_band(
+    graded_line, build_list, suitable_count, expected_size
+):
+    line_text = " ".join(graded_line.split()[: 40 + suitable_count])
+
+    assert len(await build_list(line_text, band=8)) == expected_size
+
+
+@pytest.mark.parametrize(("band", "expected_words"), [(4, ["journey"]), (5, [])])
+async def test_elementary_word_is_listed_only_for_beginners(
+    store_dictionary, build_list, band, expected_words
+):
+    await store_dictionary({build_entry("journey", "noun", "a trip", difficulty=2): []})
+
+    assert [word.word for word in await build_list("A journey.", band=band)] == expected_words
+
+
+@pytest.mark.parametrize(
+    ("word", "part_of_speech", "expected_count"),
+    [
+        ("thriving", "adjective", 1),
+        ("glacier", "noun", 1),
+        ("faster", "adverb", 0),
+        ("using", "noun", 0),
+    ],
+)
+async def test_rare_entry_is_listed_unless_it_resembles_an_inflection(
+    store_dictionary, build_list, word, part_of_speech, expected_count
+):
+    await store_dictionary({build_entry(word, part_of_speech, "meaning"): []})
+
+    assert len(await build_list(word)) == expected_count
 
 
 async def test_missing_dictionary_is_reported_with_the_command_that_loads_it(build_list):
