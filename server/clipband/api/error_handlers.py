@@ -11,6 +11,7 @@ from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
 from clipband.errors import (
+    AuthenticationError,
     ClipbandError,
     InputTooLargeError,
     InvalidInputError,
@@ -31,6 +32,13 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ClipbandError)
     async def handle_expected_error(request: Request, error: ClipbandError) -> JSONResponse:
         return build_error_response(error.status_code, error.code, str(error))
+
+    @app.exception_handler(AuthenticationError)
+    async def handle_authentication_error(
+        request: Request, error: AuthenticationError
+    ) -> JSONResponse:
+        headers = {"WWW-Authenticate": "Bearer"}
+        return build_error_response(error.status_code, error.code, str(error), headers)
 
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_request(

@@ -32,6 +32,12 @@ def sign_token_again(client, secret, **claim_overrides):
     client.headers["Authorization"] = f"Bearer {jwt.encode(claims, key)}"
 
 
+async def test_unauthenticated_response_names_the_bearer_scheme(client):
+    response = await client.get("/curator/videos")
+
+    assert response.headers["WWW-Authenticate"] == "Bearer"
+
+
 async def test_every_curator_route_except_login_is_closed_without_a_token(app, client):
     operations = [
         (method, path)
