@@ -12,6 +12,7 @@ FEATURES_WITH_TABLES = (
     "channels",
     "curators",
     "dictionary",
+    "phrase_search",
     "playlists",
     "translation",
     "words",
