@@ -48,7 +48,8 @@ class Entry(NamedTuple):
         return SENSES_ADAPTER.validate_json(self.senses_json)
 
 
-SensesByHeadword = dict[tuple[str, PartOfSpeech], list[Sense]]
+Headword = tuple[str, PartOfSpeech]
+SensesByHeadword = dict[Headword, list[Sense]]
 EntriesByForm = dict[str, list[Entry]]
 FormsByEntry = dict[Entry, set[str]]
 

@@ -1,9 +1,6 @@
 """Parses the WordNet database files, whose format is described in wndb(5) and senseidx(5)."""
 
-import re
-from collections.abc import Iterator
 from dataclasses import dataclass, field
-from itertools import islice
 from pathlib import Path
 
 from clipband.dictionary.schemas import PartOfSpeech
@@ -19,7 +16,6 @@ PARTS_OF_SPEECH_BY_CODE = {
     **dict.fromkeys("as35", PartOfSpeech.ADJECTIVE),
     **dict.fromkeys("r4", PartOfSpeech.ADVERB),
 }
-ADJECTIVE_POSITION_PATTERN = re.compile(r"\((?:a|p|ip)\)$")
 
 SynsetId = tuple[PartOfSpeech, int]
 
@@ -40,25 +36,26 @@ class Synset:
 Synsets = dict[SynsetId, Synset]
 
 
-def take_groups(fields: Iterator[str], group_count: int, group_size: int) -> list[list[str]]:
-    return [list(islice(fields, group_size)) for _ in range(group_count)]
-
-
 def parse_synset(line: str) -> Synset:
     header, gloss = line.split("|", 1)
-    fields = iter(header.split())
-    offset, _, type_code, word_count = islice(fields, 4)
-    words = [
-        ADJECTIVE_POSITION_PATTERN.sub("", word).replace("_", " ")
-        for word, _ in take_groups(fields, int(word_count, 16), 2)
-    ]
-    pointers = [
-        (symbol, (PARTS_OF_SPEECH_BY_CODE[target_code], int(target_offset)))
-        for symbol, target_offset, target_code, _ in take_groups(fields, int(next(fields, "")), 4)
-    ]
-    verb_frames = [int(frame) for _, frame, _ in take_groups(fields, int(next(fields, "0")), 3)]
-    synset_id = (PARTS_OF_SPEECH_BY_CODE[type_code], int(offset))
-    return Synset(synset_id, words, pointers, verb_frames, gloss.strip())
+    offset, _, type_code, word_count, *fields = header.split()
+    # A word has 2 fields, a pointer 4 and a verb frame 3. A count precedes each list.
+    word_fields = fields[: int(word_count, 16) * 2]
+    pointer_count, *fields = fields[len(word_fields) :]
+    pointer_fields = fields[: int(pointer_count) * 4]
+    frame_fields = fields[len(pointer_fields) + 1 :]
+    pointers = zip(pointer_fields[::4], pointer_fields[1::4], pointer_fields[2::4], strict=True)
+    return Synset(
+        id=(PARTS_OF_SPEECH_BY_CODE[type_code], int(offset)),
+        # An adjective can end with a position marker, as in "galore(ip)".
+        words=[word.partition("(")[0].replace("_", " ") for word in word_fields[::2]],
+        pointers=[
+            (symbol, (PARTS_OF_SPEECH_BY_CODE[target_code], int(target_offset)))
+            for symbol, target_offset, target_code in pointers
+        ],
+        verb_frames=list(map(int, frame_fields[1::3])),
+        gloss=gloss.strip(),
+    )
 
 
 def add_synset(synsets: Synsets, line: str) -> None:

@@ -2,6 +2,7 @@
 
 import re
 from collections import defaultdict
+from collections.abc import Iterator
 
 from clipband.dictionary.entries import Sense, SensesByHeadword
 from clipband.dictionary.function_words import FUNCTION_WORDS
@@ -10,7 +11,7 @@ from clipband.dictionary.keywords import extract_keywords
 from clipband.dictionary.offensive_senses import list_inoffensive_words
 from clipband.dictionary.schemas import PartOfSpeech
 from clipband.dictionary.tokens import VERB_PARTICLES
-from clipband.dictionary.wordnet import Synset, Synsets
+from clipband.dictionary.wordnet import Synset, SynsetId, Synsets
 
 # Names are capitalized in WordNet, so they do not match.
 WORD_PATTERN = re.compile(r"[a-z]+(?:['-]?[a-z])+")
@@ -47,23 +48,24 @@ def estimate_weight(synset: Synset, word: str) -> float:
     return round(tag_count + float(pseudo_count), 2)
 
 
-def build_sense(synset: Synset, synsets: Synsets, word: str) -> Sense:
-    # The hyponym "power plant" makes "power" a keyword of that sense of "plant".
-    compounds = [
-        hyponym
-        for hyponym in list_related_words(synset, synsets, HYPONYM_POINTER)
-        if word in hyponym.split()
-    ]
+def build_synset_senses(synset: Synset, synsets: Synsets, words: list[str]) -> Iterator[Sense]:
+    """Yield the sense that `synset` gives to each of `words`."""
+    meaning = format_meaning(synset.gloss)
     related_words = list_related_words(synset, synsets, *RELATED_POINTERS)
-    keyword_text = " ".join([synset.gloss, *synset.words, *related_words, *compounds])
+    shared_text = " ".join([synset.gloss, *synset.words, *related_words])
+    hyponyms = list_related_words(synset, synsets, HYPONYM_POINTER)
     transitivities = {frame not in INTRANSITIVE_FRAMES for frame in synset.verb_frames}
-    return Sense(
-        meaning=format_meaning(synset.gloss),
-        example=find_example(synset.gloss, word),
-        weight=estimate_weight(synset, word),
-        keywords=extract_keywords(keyword_text, word),
-        is_transitive=transitivities.pop() if len(transitivities) == 1 else None,
-    )
+    is_transitive = transitivities.pop() if len(transitivities) == 1 else None
+    for word in words:
+        # The hyponym "power plant" makes "power" a keyword of that sense of "plant".
+        compounds = [hyponym for hyponym in hyponyms if word in hyponym.split()]
+        yield Sense(
+            meaning=meaning,
+            example=find_example(synset.gloss, word),
+            weight=estimate_weight(synset, word),
+            keywords=extract_keywords(" ".join([shared_text, *compounds]), word),
+            is_transitive=is_transitive,
+        )
 
 
 def is_headword(word: str, part_of_speech: PartOfSpeech) -> bool:
@@ -74,11 +76,23 @@ def is_headword(word: str, part_of_speech: PartOfSpeech) -> bool:
     return bool(is_phrasal_verb or WORD_PATTERN.fullmatch(word))
 
 
-def build_senses(synsets: Synsets) -> SensesByHeadword:
-    senses_by_headword = defaultdict(list)
+def list_headwords_by_synset(synsets: Synsets) -> dict[SynsetId, list[str]]:
+    """A synset of only names, compounds or offensive words is absent from the result."""
+    headwords_by_synset = {}
     for (part_of_speech, _), synset in synsets.items():
         usage_labels = set(list_related_words(synset, synsets, USAGE_POINTER))
-        for word in list_inoffensive_words(synset, usage_labels):
-            if is_headword(word, part_of_speech):
-                senses_by_headword[word, part_of_speech].append(build_sense(synset, synsets, word))
+        words = list_inoffensive_words(synset, usage_labels)
+        if headwords := [word for word in words if is_headword(word, part_of_speech)]:
+            headwords_by_synset[synset.id] = headwords
+    return headwords_by_synset
+
+
+def build_senses(
+    synsets: Synsets, headwords_by_synset: dict[SynsetId, list[str]]
+) -> SensesByHeadword:
+    senses_by_headword = defaultdict(list)
+    for (part_of_speech, offset), words in headwords_by_synset.items():
+        senses = build_synset_senses(synsets[part_of_speech, offset], synsets, words)
+        for word, sense in zip(words, senses, strict=True):
+            senses_by_headword[word, part_of_speech].append(sense)
     return dict(senses_by_headword)
