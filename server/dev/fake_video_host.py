@@ -21,7 +21,7 @@ def build_default_video(video_id: str) -> HostVideo:
         duration_sec=lesson.duration_sec if lesson else DEFAULT_DURATION_SEC,
         thumbnail_url=build_thumbnail_url(lesson.id if lesson else "default"),
         channel_title=lesson.channel_title if lesson else "Sample Channel",
-        made_for_kids=lesson is not None and "kids" in lesson.topics,
+        made_for_kids=lesson is not None and "kids" in (lesson.topics or []),
         restriction=None,
     )
 

@@ -1,6 +1,7 @@
 """The rules for a curator's input, shared by the command, the feed and the API."""
 
 import re
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Annotated, Self, TypeVar
 from zoneinfo import ZoneInfo
@@ -33,9 +34,11 @@ UniqueList = Annotated[list[Item], AfterValidator(remove_duplicates)]
 
 
 class VideoOptions(ApiModel):
+    """An option that is None keeps the value of a video that is already stored."""
+
     category: Category
-    skills: UniqueList[Skill] = Field(default=[])
-    topics: UniqueList[Topic] = Field(default=[], max_length=MAX_TOPIC_COUNT)
+    skills: UniqueList[Skill] | None = None
+    topics: Annotated[UniqueList[Topic], Field(max_length=MAX_TOPIC_COUNT)] | None = None
     band_min: Band | None = Field(
         default=None, description="Without a band range, a new video gets a suggested one."
     )
@@ -56,6 +59,14 @@ class VideoOptions(ApiModel):
         if self.band_min and self.band_max and self.band_min > self.band_max:
             raise ValueError(f"the band range {self.band_min:g}-{self.band_max:g} is reversed")
         return self
+
+
+def split_comma_separated(values: Sequence[object] | None) -> list[str] | None:
+    """Make the value `Film, music` equal to the two values `film` and `music`."""
+    if values is None:
+        return None
+    items = (item.strip().lower() for value in values for item in str(value).split(","))
+    return [item for item in items if item]
 
 
 def parse_band_range(text: str) -> tuple[float, float]:

@@ -78,11 +78,14 @@ def parse_options(row_cells: dict[Column, str], time_zone: str) -> VideoOptions:
     }
     band_min, band_max = parse_bands(cells)
     date_text = " ".join(f"{cells[Column.DATE]} {cells[Column.TIME]}".split())
+    skills = split_list(cells[Column.SKILLS].lower(), SKILL_SEPARATOR)
+    topics = split_list(cells[Column.TOPICS], TOPIC_SEPARATOR)
     return VideoOptions(
         # Every category is a plural, and curators also write the singular.
         category=cells[Column.CATEGORY].lower().removesuffix("s") + "s",
-        skills=split_list(cells[Column.SKILLS].lower(), SKILL_SEPARATOR),
-        topics=split_list(cells[Column.TOPICS], TOPIC_SEPARATOR),
+        # An empty cell keeps the stored values, and a placeholder such as "none" clears them.
+        skills=skills if row_cells[Column.SKILLS] else None,
+        topics=topics if row_cells[Column.TOPICS] else None,
         band_min=band_min,
         band_max=band_max,
         playlists=parse_playlists(cells[Column.PLAYLISTS]),

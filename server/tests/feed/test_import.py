@@ -16,9 +16,9 @@ SECOND_ROW = "video000002,talk.srt,tips"
 def import_rows(run_command, tmp_path):
     (tmp_path / "talk.srt").write_bytes(build_srt((60_000, 63_000, "We reached the harbour.")))
 
-    async def import_rows(*rows, options=()):
+    async def import_rows(*rows, header="video,subtitles,category,playlists,date", options=()):
         feed_path = tmp_path / "feed.csv"
-        feed_path.write_text("\n".join(["video,subtitles,category,playlists,date", *rows]))
+        feed_path.write_text("\n".join([header, *rows]))
         return await run_command("catalogue", "import", feed_path, *options)
 
     return import_rows
@@ -124,13 +124,30 @@ async def test_console_markup_in_a_title_stays_text(import_rows, video_host):
     assert "[bold]Tips[/red] :smile:" in result.output
 
 
-async def test_dry_run_reports_outcomes_and_saves_nothing(import_rows, client):
+async def test_dry_run_reports_the_outcomes(import_rows):
     await import_rows(FIRST_ROW)
 
     result = await import_rows(FIRST_ROW, SECOND_ROW, options=["--dry-run"])
 
     assert "Dry run, nothing saved: 1 created, 0 updated, 1 unchanged, 0 rejected." in result.output
-    assert await fetch_listed_ids(client) == ["video000001"]
+
+
+async def test_dry_run_saves_nothing(import_rows, client):
+    await import_rows(FIRST_ROW, options=["--dry-run"])
+
+    assert await fetch_listed_ids(client) == []
+
+
+@pytest.mark.parametrize(("cell", "expected_topics"), [("", ["film"]), ("none", [])])
+async def test_stored_topics_are_cleared_only_on_request(
+    import_rows, get_json, cell, expected_topics
+):
+    header = "video,subtitles,category,topics"
+    await import_rows(f"{FIRST_ROW},film", header=header)
+
+    await import_rows(f"{FIRST_ROW},{cell}", header=header)
+
+    assert (await get_json("/videos/video000001"))["topics"] == expected_topics
 
 
 async def test_host_failure_is_one_error_and_rejects_no_row(import_rows, video_host):

@@ -55,11 +55,17 @@ def test_equivalent_feed_gives_the_same_entry(text):
     )
 
 
-@pytest.mark.parametrize("optional_cells", ["", ",,,,,", ",-,n/a,-,none,-"])
+@pytest.mark.parametrize("optional_cells", ["", ",,,,,"])
 def test_optional_cells_can_be_empty(optional_cells):
     [entry] = parse_rows(f"{HEADER}abcdefghij1,one.srt,tips{optional_cells}")
 
     assert entry.options == VideoOptions(category="tips")
+
+
+def test_placeholder_is_not_read_as_a_value():
+    [entry] = parse_rows(f"{HEADER}abcdefghij1,one.srt,tips,-,n/a,-,none,-")
+
+    assert entry.options == VideoOptions(category="tips", skills=[], topics=[])
 
 
 @pytest.mark.parametrize(

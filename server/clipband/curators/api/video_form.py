@@ -5,7 +5,7 @@ from typing import Annotated, Any
 from fastapi import UploadFile
 from pydantic import ConfigDict, Field, field_validator
 
-from clipband.catalogue.options import VideoOptions, parse_publication_time
+from clipband.catalogue.options import VideoOptions, parse_publication_time, split_comma_separated
 from clipband.curators.api.request_fields import RequestFields
 from clipband.schemas import StorableText
 
@@ -23,10 +23,13 @@ PublicationTimeText = Annotated[
 ]
 
 
-def add_empty_examples(schema: dict[str, Any]) -> None:
-    """Without an example, the docs page fills these fields in and submits a band of 4."""
+def set_empty_initial_values(schema: dict[str, Any]) -> None:
+    """Otherwise the docs page fills these fields in and submits a band of 4."""
     for name in ("bandMin", "bandMax", "publishedAt"):
         schema["properties"][name]["examples"] = [""]
+    for name in ("skills", "topics"):
+        list_schema, _ = schema["properties"][name].pop("anyOf")
+        schema["properties"][name].update(list_schema, default=[])
 
 
 class VideoSource(RequestFields):
@@ -35,18 +38,18 @@ class VideoSource(RequestFields):
 
 
 class VideoUpload(VideoOptions, VideoSource):
+    """An empty field keeps the value of a video that is already stored."""
+
     # A misspelt `publishedAt` must not publish the video now.
-    model_config = ConfigDict(extra="forbid", json_schema_extra=add_empty_examples)
+    model_config = ConfigDict(extra="forbid", json_schema_extra=set_empty_initial_values)
 
     # It stays text until `build_options` knows the time zone.
     published_at: PublicationTimeText = None  # type: ignore[assignment]
 
     @field_validator("skills", "topics", mode="before")
     @classmethod
-    def split_commas(cls, values: list[object]) -> list[str]:
-        """Make `topics=film,music` equal to two fields, as in the command."""
-        items = (item.strip().lower() for value in values for item in str(value).split(","))
-        return [item for item in items if item]
+    def split_list_values(cls, values: list[object] | None) -> list[str] | None:
+        return split_comma_separated(values)
 
     def build_options(self, time_zone: str) -> VideoOptions:
         published_at = self.published_at and parse_publication_time(self.published_at, time_zone)
