@@ -1,47 +1,44 @@
 """Assembles the `clipband` command from each feature's subcommands."""
 
+from collections.abc import Sequence
+from importlib import import_module
+from typing import TYPE_CHECKING
+
 import typer
 
-from clipband.banners import commands as banners
-from clipband.catalogue import commands as catalogue
-from clipband.channels import commands as channels
 from clipband.command_runner import ErrorReportingGroup
-from clipband.curators import commands as curators
-from clipband.dictionary import commands as dictionary
-from clipband.feed import commands as feed
-from clipband.migrate import migrate_database
-from clipband.playlists import commands as playlists
-from clipband.refresh import commands as refresh
-from clipband.services import ServicesFactory
-from clipband.settings import Settings
-from clipband.subtitles import commands as subtitles
-from clipband.words import commands as words
+from clipband.garbage_collection import configure_garbage_collector
+
+if TYPE_CHECKING:
+    from clipband.services import ServicesFactory
+
+MODULES_BY_SUBCOMMAND = {
+    "migrate": "clipband.migrate",
+    "refresh": "clipband.refresh.commands",
+    "videos": "clipband.catalogue.commands",
+    "catalogue": "clipband.feed.commands",
+    "subtitles": "clipband.subtitles.commands",
+    "words": "clipband.words.commands",
+    "playlists": "clipband.playlists.commands",
+    "channels": "clipband.channels.commands",
+    "banners": "clipband.banners.commands",
+    "dictionary": "clipband.dictionary.commands",
+    "curators": "clipband.curators.commands",
+}
 
 
-def run_migrations() -> None:
-    """Create the database at DATABASE_URL if it is missing, and apply the migrations."""
-    migrate_database(Settings().database_url)
-    typer.echo("The database schema is up to date.")
-
-
-def create_cli(open_services: ServicesFactory) -> typer.Typer:
+def create_cli(open_services: "ServicesFactory", arguments: Sequence[str]) -> typer.Typer:
+    """Imports dominate start-up, so if `arguments` name a subcommand, only that one is loaded."""
     cli = typer.Typer(
         cls=ErrorReportingGroup,
         help="Curate and operate the Clipband catalogue.",
+        callback=configure_garbage_collector,
         context_settings={"obj": open_services},
         no_args_is_help=True,
         add_completion=False,
         pretty_exceptions_enable=False,
     )
-    cli.command("migrate")(run_migrations)
-    cli.add_typer(refresh.cli)
-    cli.add_typer(catalogue.cli, name="videos")
-    cli.add_typer(feed.cli, name="catalogue")
-    cli.add_typer(subtitles.cli, name="subtitles")
-    cli.add_typer(words.cli, name="words")
-    cli.add_typer(playlists.cli, name="playlists")
-    cli.add_typer(channels.cli, name="channels")
-    cli.add_typer(banners.cli, name="banners")
-    cli.add_typer(dictionary.cli, name="dictionary")
-    cli.add_typer(curators.cli, name="curators")
+    requested_names = [name for name in arguments[:1] if name in MODULES_BY_SUBCOMMAND]
+    for name in requested_names or MODULES_BY_SUBCOMMAND:
+        cli.add_typer(import_module(MODULES_BY_SUBCOMMAND[name]).cli)
     return cli

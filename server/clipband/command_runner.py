@@ -1,19 +1,22 @@
 """Runs a subcommand with the entry point's services, and reports failures in one line."""
 
-import asyncio
+from __future__ import annotations
+
 from collections.abc import Awaitable, Callable
-from typing import Annotated, Any, NoReturn, TypeVar
+from pathlib import Path
+from typing import TYPE_CHECKING, Annotated, Any, NoReturn, TypeVar
 
 import typer
-from psycopg.errors import UndefinedTable
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError, ProgrammingError
-from sqlalchemy.ext.asyncio import AsyncConnection
 from typer.core import TyperGroup
 
 from clipband.errors import ClipbandError, format_validation_errors
-from clipband.services import Services, ServicesFactory
 from clipband.video_host.video_id import parse_video_id
+
+if TYPE_CHECKING:
+    from sqlalchemy.ext.asyncio import AsyncConnection
+
+    from clipband.services import Services
 
 Result = TypeVar("Result")
 
@@ -21,6 +24,9 @@ VideoArgument = Annotated[
     str, typer.Argument(metavar="URL_OR_ID", callback=parse_video_id, help="A YouTube video.")
 ]
 
+SubtitleFileArgument = Annotated[
+    Path, typer.Argument(metavar="FILE", help="An SRT, WebVTT or SBV file.")
+]
 # Context settings for commands whose arguments can start with "-": video ids, negative numbers.
 ALLOW_LEADING_HYPHEN = {"ignore_unknown_options": True}
 
@@ -28,13 +34,10 @@ ALLOW_LEADING_HYPHEN = {"ignore_unknown_options": True}
 def run_with_services(
     context: typer.Context, operation: Callable[[Services], Awaitable[Result]]
 ) -> Result:
-    open_services: ServicesFactory = context.obj
+    # Importing here keeps SQLAlchemy out of commands that need no database.
+    from clipband.services import run_operation
 
-    async def run_operation() -> Result:
-        async with open_services() as services:
-            return await operation(services)
-
-    return asyncio.run(run_operation())
+    return run_operation(context.obj, operation)
 
 
 def run_in_transaction(
@@ -63,13 +66,3 @@ class ErrorReportingGroup(TyperGroup):
             exit_with_error(str(error))
         except ValidationError as error:
             exit_with_error(format_validation_errors(error.errors()))
-        except OperationalError as error:
-            cause = str(error.orig).splitlines()[0]
-            exit_with_error(
-                f"cannot use PostgreSQL ({cause}). Start the server, or set DATABASE_URL to its "
-                "address, such as postgresql://user:password@localhost:5432/clipband"
-            )
-        except ProgrammingError as error:
-            if not isinstance(error.orig, UndefinedTable):
-                raise
-            exit_with_error("the database schema is missing or old; run `clipband migrate`")

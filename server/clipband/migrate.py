@@ -4,14 +4,20 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 
+import typer
+from alembic import command
+from alembic.config import Config
 from psycopg.errors import InsufficientPrivilege
 from sqlalchemy import URL, Connection, NullPool, create_engine, text
 from sqlalchemy.exc import ProgrammingError
 
-from clipband.database import parse_database_url
+from clipband.database import parse_database_url, translate_database_errors
 from clipband.errors import ServiceUnavailableError
+from clipband.settings import Settings
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
+
+cli = typer.Typer()
 
 
 @contextmanager
@@ -44,10 +50,14 @@ def create_missing_database(url: URL) -> None:
 
 
 def migrate_database(database_url: str) -> None:
-    # Importing Alembic here keeps it out of the start-up time of every other command.
-    from alembic import command
-    from alembic.config import Config
-
     create_missing_database(parse_database_url(database_url))
     config = Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
     command.upgrade(config, "head")
+
+
+@cli.command("migrate")
+def run_migrations() -> None:
+    """Create the database at DATABASE_URL if it is missing, and apply the migrations."""
+    with translate_database_errors():
+        migrate_database(Settings().database_url)
+    typer.echo("The database schema is up to date.")

@@ -24,10 +24,7 @@ class RateLimiter:
 
 
 async def get_rate_limiter(request: Request) -> RateLimiter:
-    state = request.app.state
-    if not hasattr(state, "rate_limiter"):
-        state.rate_limiter = RateLimiter()
-    rate_limiter: RateLimiter = state.rate_limiter
+    rate_limiter: RateLimiter = request.app.state.rate_limiter
     return rate_limiter
 
 

@@ -1,5 +1,6 @@
 """Base types of every request and response."""
 
+from collections.abc import Mapping
 from datetime import UTC, datetime
 from typing import Annotated
 
@@ -14,7 +15,6 @@ from pydantic import (
     model_validator,
 )
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Row, RowMapping
 
 # PostgreSQL text values cannot contain NUL.
 StorableText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
@@ -43,9 +43,9 @@ class ApiModel(BaseModel):
     @classmethod
     def convert_row(cls, value: object) -> object:
         """Validation tries each alias first, and a database row is slow to report a missing key."""
-        if isinstance(value, Row):
+        if hasattr(value, "_asdict"):
             return value._asdict()
-        return dict(value) if isinstance(value, RowMapping) else value
+        return dict(value) if isinstance(value, Mapping) else value
 
 
 class ErrorResponse(ApiModel):

@@ -1,13 +1,17 @@
 """The collaborators that an entry point passes to the API, the command and the worker."""
 
-from collections.abc import Callable
+import asyncio
+from collections.abc import Awaitable, Callable
 from contextlib import AbstractAsyncContextManager
 from dataclasses import dataclass
+from typing import TypeVar
 
-from clipband.database import Database
+from clipband.database import Database, translate_database_errors
 from clipband.settings import Settings
 from clipband.translation.translator import Translator
 from clipband.video_host.host import VideoHost
+
+Result = TypeVar("Result")
 
 
 @dataclass(frozen=True)
@@ -19,3 +23,16 @@ class Services:
 
 
 ServicesFactory = Callable[[], AbstractAsyncContextManager[Services]]
+
+
+def run_operation(
+    open_services: ServicesFactory, operation: Callable[[Services], Awaitable[Result]]
+) -> Result:
+    """Run `operation` from synchronous code, with its own event loop and services."""
+
+    async def await_operation() -> Result:
+        async with open_services() as services:
+            return await operation(services)
+
+    with translate_database_errors():
+        return asyncio.run(await_operation())

@@ -25,7 +25,7 @@ def read_file_head(path: Path, max_bytes: int) -> bytes:
 def decode_text(content: bytes, max_bytes: int) -> str:
     if len(content) > max_bytes:
         raise InputTooLargeError(f"the file is larger than {max_bytes // BYTES_PER_MEGABYTE} MB")
-    # The library's own ranking can prefer Windows-1252 for valid UTF-8 that mixes scripts.
+    # `best()` reads some valid UTF-8, such as "naïve résumé €5", as Windows-1252.
     matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
     match = max(matches, key=lambda match: match.multi_byte_usage, default=None)
     if match is None:

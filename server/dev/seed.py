@@ -2,14 +2,12 @@
 
 from datetime import date, datetime, timedelta
 
-import typer
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from clipband.banners.schemas import BannerInput
 from clipband.banners.storage import create_banner, list_all_banners
 from clipband.catalogue.importing import add_video
 from clipband.catalogue.options import VideoOptions
-from clipband.command_runner import run_with_services
 from clipband.curators.accounts import create_curator, list_curators
 from clipband.playlists.editing import create_playlist, find_playlist
 from clipband.services import Services
@@ -18,6 +16,10 @@ from dev.demo_catalogue import DEMO_CATALOGUE
 
 TEST_CURATOR_EMAIL = "curator@example.com"
 TEST_CURATOR_PASSWORD = "clipband-dev-password"
+SEED_REPORT = (
+    f"{len(DEMO_CATALOGUE.lessons)} demo lessons are ready. "
+    f"Test curator: {TEST_CURATOR_EMAIL} / {TEST_CURATOR_PASSWORD}"
+)
 DEMO_BANNER = BannerInput(
     text="Harbour Language School: book a free speaking mock test",
     link_url="https://example.com/speaking-mock-test",
@@ -49,12 +51,3 @@ async def seed_database(services: Services) -> None:
             await create_banner(connection, DEMO_BANNER, services.settings.publication_time_zone)
         if all(curator.email != TEST_CURATOR_EMAIL for curator in await list_curators(connection)):
             await create_curator(connection, TEST_CURATOR_EMAIL, TEST_CURATOR_PASSWORD)
-
-
-def run_seed(context: typer.Context) -> None:
-    """Import the demo lessons, playlists and banner, and create the test curator."""
-    run_with_services(context, seed_database)
-    typer.echo(
-        f"{len(DEMO_CATALOGUE.lessons)} demo lessons are ready. "
-        f"Test curator: {TEST_CURATOR_EMAIL} / {TEST_CURATOR_PASSWORD}"
-    )

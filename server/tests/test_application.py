@@ -1,6 +1,8 @@
+import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 
+from clipband.cli import MODULES_BY_SUBCOMMAND
 from clipband.database import Base
 
 
@@ -35,3 +37,23 @@ async def test_command_names_database_url_when_postgresql_is_unreachable(
     result = await run_command("migrate")
 
     assert "Start the server, or set DATABASE_URL" in result.stderr
+
+
+async def test_command_reports_a_malformed_database_url_without_quoting_it(
+    run_command, monkeypatch
+):
+    monkeypatch.setenv("DATABASE_URL", "postgresql://amina:hunter2/clipband")
+
+    result = await run_command("migrate")
+
+    assert result.stderr == (
+        "Error: DATABASE_URL must be an address such as "
+        "postgresql://user:password@localhost:5432/clipband\n"
+    )
+
+
+@pytest.mark.parametrize("subcommand", MODULES_BY_SUBCOMMAND)
+async def test_subcommand_loads_from_its_module(run_command, subcommand):
+    result = await run_command(subcommand, "--help")
+
+    assert result.exit_code == 0

@@ -16,10 +16,12 @@ from clipband.catalogue import routes as catalogue
 from clipband.catalogue.scheduler import run_scheduler
 from clipband.curators import routes as curators
 from clipband.dictionary import routes as dictionary
+from clipband.garbage_collection import configure_garbage_collector
 from clipband.live_updates import routes as live_updates
 from clipband.live_updates.listener import ChangeListener
 from clipband.phrase_search import routes as phrase_search
 from clipband.playlists import routes as playlists
+from clipband.rate_limit import RateLimiter
 from clipband.schemas import ErrorResponse
 from clipband.services import ServicesFactory
 from clipband.translation import routes as translation
@@ -45,6 +47,7 @@ ROUTERS = (
 def create_app(open_services: ServicesFactory) -> FastAPI:
     @asynccontextmanager
     async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        configure_garbage_collector()
         async with open_services() as services, asyncio.TaskGroup() as task_group:
             app.state.services = services
             tasks = [
@@ -63,6 +66,7 @@ def create_app(open_services: ServicesFactory) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.change_listener = ChangeListener()
+    app.state.rate_limiter = RateLimiter()
     # The last middleware is the outermost, so the cache stores compressed responses.
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(HttpCachingMiddleware)

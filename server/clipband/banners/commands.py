@@ -9,7 +9,7 @@ from clipband.banners.storage import create_banner, delete_banner, list_all_bann
 from clipband.command_runner import run_in_transaction, run_with_services
 from clipband.services import Services
 
-cli = typer.Typer(help="Manage sponsor banners.", no_args_is_help=True)
+cli = typer.Typer(name="banners", help="Manage sponsor banners.", no_args_is_help=True)
 
 DATE_FORMATS = ["%Y-%m-%d"]
 
@@ -32,7 +32,7 @@ def format_banner(banner: Banner, time_zone_name: str) -> str:
 
 
 @cli.command("add")
-def run_add(
+def add_banner(
     context: typer.Context,
     text: Annotated[str, typer.Option(help="The banner's text, of up to 80 characters.")],
     link: Annotated[str, typer.Option(help="The https URL that a tap opens.")],
@@ -45,7 +45,7 @@ def run_add(
 ) -> None:
     """Add a banner. Its days are in PUBLICATION_TIME_ZONE."""
 
-    async def add_banner(services: Services) -> str:
+    async def save_banner(services: Services) -> str:
         time_zone_name = services.settings.publication_time_zone
         banner_input = BannerInput(
             text=text,
@@ -58,11 +58,11 @@ def run_add(
             banner = await create_banner(connection, banner_input, time_zone_name)
         return format_banner(banner, time_zone_name)
 
-    typer.echo(f"Added banner {run_with_services(context, add_banner)}")
+    typer.echo(f"Added banner {run_with_services(context, save_banner)}")
 
 
 @cli.command("list")
-def run_list(context: typer.Context) -> None:
+def list_banners(context: typer.Context) -> None:
     """List the scheduled, active and ended banners."""
 
     async def format_banners(services: Services) -> str:
@@ -75,7 +75,7 @@ def run_list(context: typer.Context) -> None:
 
 
 @cli.command("remove")
-def run_remove(
+def remove_banner(
     context: typer.Context, banner_id: Annotated[int, typer.Argument(min=1, max=MAX_BANNER_ID)]
 ) -> None:
     """Remove a banner."""

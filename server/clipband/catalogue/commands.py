@@ -5,7 +5,12 @@ from zoneinfo import ZoneInfo
 import typer
 
 from clipband.catalogue import editing, importing
-from clipband.catalogue.options import VideoOptions, parse_band_range, parse_publication_time
+from clipband.catalogue.options import (
+    VideoOptions,
+    parse_band_range,
+    parse_publication_time,
+    split_comma_separated,
+)
 from clipband.catalogue.schemas import Category, Skill, VideoStatus, VideoSummary
 from clipband.command_runner import (
     ALLOW_LEADING_HYPHEN,
@@ -18,7 +23,7 @@ from clipband.subtitles.reader import read_subtitle_file
 
 TIME_HELP = "A date or time in PUBLICATION_TIME_ZONE, such as 2027-03-01 or 2027-03-01T08:00."
 
-cli = typer.Typer(help="Add, schedule and withdraw videos.", no_args_is_help=True)
+cli = typer.Typer(name="videos", help="Add, schedule and withdraw videos.", no_args_is_help=True)
 
 
 def print_videos(*videos: VideoSummary) -> None:
@@ -32,12 +37,6 @@ def print_videos(*videos: VideoSummary) -> None:
         if video.unavailable_reason:
             fields.append(f"hidden: {video.unavailable_reason}")
         typer.echo("  ".join(fields))
-
-
-def split_values(option_values: list[str] | None) -> list[str]:
-    """Make `--topic film,music` equal to `--topic film --topic music`."""
-    values = ",".join(option_values or []).lower().split(",")
-    return [value.strip() for value in values if value.strip()]
 
 
 @cli.command("add", context_settings=ALLOW_LEADING_HYPHEN)
@@ -58,13 +57,13 @@ def add_video(
     ] = None,
     publish_at: Annotated[str | None, typer.Option(help=f"{TIME_HELP} By default, now.")] = None,
 ) -> None:
-    """Add a video with its subtitles, or update one that is already in the catalogue."""
+    """Add a video with its subtitles, or update one. An omitted option keeps its stored value."""
     band_min, band_max = parse_band_range(band) if band else (None, None)
     time_zone = Settings().publication_time_zone
     options = VideoOptions(
         category=category,
-        skills=split_values(skill),
-        topics=split_values(topic),
+        skills=split_comma_separated(skill),
+        topics=split_comma_separated(topic),
         band_min=band_min,
         band_max=band_max,
         published_at=parse_publication_time(publish_at, time_zone) if publish_at else None,

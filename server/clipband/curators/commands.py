@@ -11,7 +11,7 @@ from clipband.curators.accounts import (
     list_curators,
 )
 
-cli = typer.Typer(help="Manage curator accounts.", no_args_is_help=True)
+cli = typer.Typer(name="curators", help="Manage curator accounts.", no_args_is_help=True)
 
 PasswordStdinOption = Annotated[
     bool, typer.Option("--password-stdin", help="Read the password from standard input.")

@@ -2,11 +2,13 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
+from rich.console import Console
+from rich.progress import Progress
 
 from clipband.command_runner import run_in_transaction
 from clipband.dictionary.storage import is_dictionary_loaded, replace_dictionary
 
-cli = typer.Typer(help="Load the English dictionary.")
+cli = typer.Typer(name="dictionary", help="Load the English dictionary.", no_args_is_help=True)
 
 
 @cli.command("load")
@@ -28,10 +30,7 @@ def load_dictionary(
         typer.echo("The dictionary is already loaded.")
         return
 
-    # Importing here keeps the language data out of every other command.
-    from rich.console import Console
-    from rich.progress import Progress
-
+    # Importing here keeps the language libraries out of `--help` and `--if-missing`.
     from clipband.dictionary.building import build_dictionary
 
     with Progress(console=Console(stderr=True), transient=True) as progress:

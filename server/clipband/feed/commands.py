@@ -16,7 +16,7 @@ from clipband.services import Services
 
 REJECTED = "rejected"
 
-cli = typer.Typer(help="Import the curator's feed.", no_args_is_help=True)
+cli = typer.Typer(name="catalogue", help="Import the curator's feed.", no_args_is_help=True)
 
 
 def format_row(row: ImportedRow | RejectedRow, time_zone: str) -> str:

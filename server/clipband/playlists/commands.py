@@ -14,7 +14,7 @@ PlaylistArgument = Annotated[str, typer.Argument(help="The playlist's title or i
 VideosArgument = Annotated[list[str], typer.Argument(help="Video URLs or ids.")]
 VideosEdit = Callable[[AsyncConnection, str, list[str]], Awaitable[Playlist]]
 
-cli = typer.Typer(help="Create and order playlists.", no_args_is_help=True)
+cli = typer.Typer(name="playlists", help="Create and order playlists.", no_args_is_help=True)
 
 
 def print_playlist(playlist: Playlist) -> None:

@@ -106,12 +106,17 @@ async def remove_playlist_videos(
     connection: AsyncConnection, id_or_title: str, video_ids: Sequence[str]
 ) -> Playlist:
     playlist = await get_playlist(connection, id_or_title)
+    if absent_ids := sorted(set(video_ids).difference(playlist.video_ids)):
+        raise NotFoundError(f"videos not in playlist {playlist.title!r}: {', '.join(absent_ids)}")
     remaining_ids = [video_id for video_id in playlist.video_ids if video_id not in video_ids]
     return await set_playlist_videos(connection, playlist.id, remaining_ids)
 
 
 async def append_to_playlist(connection: AsyncConnection, title: str, video_id: str) -> bool:
-    """Append a video, creating the playlist if necessary. Return whether it was absent."""
+    """Append a video, creating the playlist if necessary. Return whether it was absent.
+
+    The caller marks the video changed.
+    """
     playlist = await find_playlist(connection, title) or await create_playlist(connection, title)
     if video_id in playlist.video_ids:
         return False
@@ -120,7 +125,6 @@ async def append_to_playlist(connection: AsyncConnection, title: str, video_id: 
             playlist_id=playlist.id, video_id=video_id, position=len(playlist.video_ids)
         )
     )
-    await mark_videos_changed(connection, [video_id])
     return True
 
 

@@ -1,21 +1,17 @@
 """The Celery application that runs the refresh every day and mails its summary."""
 
-import asyncio
 import logging
-from collections.abc import Awaitable, Callable
 from functools import partial
-from typing import TypeVar
 
 from celery import Celery
 from celery.schedules import crontab
-from sqlalchemy.exc import OperationalError
 
 from clipband.errors import ServiceUnavailableError
 from clipband.refresh.daily_refresh import RefreshInProgressError, refresh_catalogue
 from clipband.refresh.summary import RefreshSummary
 from clipband.refresh.summary_mail import build_mail_config, mail_summary
 from clipband.refresh.summary_text import format_body
-from clipband.services import Services, ServicesFactory
+from clipband.services import ServicesFactory, run_operation
 from clipband.settings import Settings
 
 logger = logging.getLogger(__name__)
@@ -24,8 +20,6 @@ REFRESH_TASK_NAME = "clipband.refresh"
 MAIL_TASK_NAME = "clipband.mail_summary"
 FIRST_RETRY_DELAY_SECONDS = 60
 MAX_RETRY_COUNT = 8
-
-Result = TypeVar("Result")
 
 
 def configure_celery(app: Celery, settings: Settings) -> None:
@@ -56,26 +50,22 @@ def create_celery_app(open_services: ServicesFactory, settings: Settings) -> Cel
     register_task = partial(
         app.task,
         shared=False,
-        autoretry_for=(OperationalError, ServiceUnavailableError),
+        autoretry_for=(ServiceUnavailableError,),
         retry_backoff=FIRST_RETRY_DELAY_SECONDS,
         retry_jitter=False,
         max_retries=MAX_RETRY_COUNT,
     )
 
-    async def run_operation(operation: Callable[[Services], Awaitable[Result]]) -> Result:
-        async with open_services() as services:
-            return await operation(services)
-
     # A separate task retries the mail without spending the host's quota again.
     @register_task(name=MAIL_TASK_NAME)
     def send_summary(summary_json: str) -> None:
         summary = RefreshSummary.model_validate_json(summary_json)
-        asyncio.run(run_operation(lambda services: mail_summary(services, summary)))
+        run_operation(open_services, lambda services: mail_summary(services, summary))
 
     @register_task(name=REFRESH_TASK_NAME)
     def run_refresh() -> None:
         try:
-            summary = asyncio.run(run_operation(refresh_catalogue))
+            summary = run_operation(open_services, refresh_catalogue)
         except RefreshInProgressError as error:
             logger.warning("refresh skipped: %s", error)
             return

@@ -20,7 +20,7 @@ def run_refresh(
     summary = run_with_services(context, refresh_catalogue)
     typer.echo(format_body(summary))
     if should_mail:
-        # Importing fastapi-mail here keeps it out of the start-up time of every other command.
+        # Importing fastapi-mail here keeps it out of `--help` and of a refresh without mail.
         from clipband.refresh.summary_mail import mail_summary
 
         recipients = run_with_services(context, lambda services: mail_summary(services, summary))

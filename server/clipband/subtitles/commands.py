@@ -1,17 +1,23 @@
+"""The editing commands import the catalogue locally, so that a preview loads no SQLAlchemy."""
+
 from pathlib import Path
 from typing import Annotated
 
 import typer
 from pydantic_core import to_json
 
-from clipband.catalogue import editing
-from clipband.command_runner import ALLOW_LEADING_HYPHEN, VideoArgument, run_in_transaction
+from clipband.command_runner import (
+    ALLOW_LEADING_HYPHEN,
+    SubtitleFileArgument,
+    VideoArgument,
+    run_in_transaction,
+)
 from clipband.subtitles.reader import Transcript, read_subtitle_file
 from clipband.subtitles.schemas import TimedLine
 
-cli = typer.Typer(help="Preview, replace and time-shift subtitles.", no_args_is_help=True)
-
-FileArgument = Annotated[Path, typer.Argument(metavar="FILE", help="An SRT, WebVTT or SBV file.")]
+cli = typer.Typer(
+    name="subtitles", help="Preview, replace and time-shift subtitles.", no_args_is_help=True
+)
 
 
 def format_time(time_ms: int) -> str:
@@ -32,7 +38,7 @@ def read_and_print_warnings(path: Path) -> Transcript:
 
 @cli.command("preview")
 def preview_subtitles(
-    path: FileArgument,
+    path: SubtitleFileArgument,
     as_json: Annotated[
         bool, typer.Option("--json", help="Print an array of index, startMs, endMs and text.")
     ] = False,
@@ -46,8 +52,12 @@ def preview_subtitles(
 
 
 @cli.command("replace", context_settings=ALLOW_LEADING_HYPHEN)
-def replace_subtitles(context: typer.Context, video_id: VideoArgument, path: FileArgument) -> None:
+def replace_subtitles(
+    context: typer.Context, video_id: VideoArgument, path: SubtitleFileArgument
+) -> None:
     """Replace a video's subtitles and rebuild its word list. Word corrections are kept."""
+    from clipband.catalogue import editing
+
     transcript = read_and_print_warnings(path)
     run_in_transaction(
         context, lambda connection: editing.replace_subtitles(connection, video_id, transcript)
@@ -64,6 +74,8 @@ def shift_subtitles(
     ],
 ) -> None:
     """Move all of a video's lines in time."""
+    from clipband.catalogue import editing
+
     run_in_transaction(
         context, lambda connection: editing.shift_subtitles(connection, video_id, offset_ms)
     )

@@ -1,9 +1,14 @@
-from pathlib import Path
 from typing import Annotated
 
 import typer
 
-from clipband.command_runner import ALLOW_LEADING_HYPHEN, VideoArgument, run_in_transaction
+from clipband.catalogue.options import MAX_BAND, MIN_BAND
+from clipband.command_runner import (
+    ALLOW_LEADING_HYPHEN,
+    SubtitleFileArgument,
+    VideoArgument,
+    run_in_transaction,
+)
 from clipband.schemas import ApiModel
 from clipband.subtitles.reader import read_subtitle_file
 from clipband.words import corrections
@@ -12,7 +17,7 @@ from clipband.words.occurrences import index_transcript
 from clipband.words.schemas import ListedWord
 from clipband.words.selection import select_words
 
-cli = typer.Typer(help="Preview and correct word lists.")
+cli = typer.Typer(name="words", help="Preview and correct word lists.", no_args_is_help=True)
 
 WordArgument = Annotated[str, typer.Argument(help="A headword, or a form in the subtitles.")]
 
@@ -46,15 +51,15 @@ def print_preview(preview: WordListPreview) -> None:
 @cli.command("preview")
 def preview_words(
     context: typer.Context,
-    file: Annotated[Path, typer.Argument(help="A subtitle file.")],
+    path: SubtitleFileArgument,
     band: Annotated[
         float | None,
-        typer.Option(min=1, max=9, help="The video's lowest band. Default: the suggested one."),
+        typer.Option(min=MIN_BAND, max=MAX_BAND, help="The lowest band. By default, suggested."),
     ] = None,
     as_json: Annotated[bool, typer.Option("--json", help="Print JSON.")] = False,
 ) -> None:
     """Print the word list and the difficulty that an import of a subtitle file would produce."""
-    lines = read_subtitle_file(file).lines
+    lines = read_subtitle_file(path).lines
     difficulty = measure_difficulty(lines)
     index = run_in_transaction(context, lambda connection: index_transcript(connection, lines))
     items = [
@@ -84,7 +89,7 @@ def add_word(
     context: typer.Context,
     video_id: VideoArgument,
     word: WordArgument,
-    meaning: Annotated[str | None, typer.Option(help="Default: the dictionary's.")] = None,
+    meaning: Annotated[str | None, typer.Option(help="By default, the dictionary's.")] = None,
 ) -> None:
     """Add a word or phrase of the subtitles to the list. A re-import keeps it."""
     video_word = run_in_transaction(

@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from itertools import pairwise
 
+from clipband.catalogue.options import MIN_BAND
 from clipband.catalogue.schemas import Pace
 from clipband.dictionary.levels import convert_frequency_to_difficulty, get_cefr_level
 from clipband.dictionary.schemas import CefrLevel
@@ -29,7 +30,6 @@ BAND_MIN_BY_VOCABULARY_LEVEL = {
     CefrLevel.C2: 7.0,
 }
 BAND_OFFSET_BY_PACE = {Pace.SLOW: -0.5, Pace.STEADY: 0.0, Pace.FAST: 0.5}
-LOWEST_SUGGESTED_BAND = 4.0
 BAND_RANGE_WIDTH = 1.5
 
 
@@ -76,8 +76,7 @@ def measure_difficulty(lines: Sequence[TimedLine]) -> Difficulty:
     pace = classify_pace(words_per_minute)
     vocabulary_level = measure_vocabulary_level(tokens)
     band_min = max(
-        BAND_MIN_BY_VOCABULARY_LEVEL[vocabulary_level] + BAND_OFFSET_BY_PACE[pace],
-        LOWEST_SUGGESTED_BAND,
+        BAND_MIN_BY_VOCABULARY_LEVEL[vocabulary_level] + BAND_OFFSET_BY_PACE[pace], MIN_BAND
     )
     return Difficulty(
         words_per_minute=words_per_minute,

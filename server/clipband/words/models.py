@@ -1,6 +1,7 @@
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from clipband.catalogue.models import VideoRecord
 from clipband.database import Base
 
 
@@ -9,7 +10,7 @@ class VideoWordRecord(Base):
 
     __tablename__ = "video_words"
 
-    video_id: Mapped[str] = mapped_column(ForeignKey("videos.id"), primary_key=True)
+    video_id: Mapped[str] = mapped_column(ForeignKey(VideoRecord.id), primary_key=True)
     word: Mapped[str] = mapped_column(primary_key=True)
     meaning_en: Mapped[str]
     example_line_index: Mapped[int]
@@ -24,7 +25,7 @@ class WordCorrectionRecord(Base):
 
     __tablename__ = "word_corrections"
 
-    video_id: Mapped[str] = mapped_column(ForeignKey("videos.id"), primary_key=True)
+    video_id: Mapped[str] = mapped_column(ForeignKey(VideoRecord.id), primary_key=True)
     word: Mapped[str] = mapped_column(primary_key=True)
     is_removed: Mapped[bool]
     # NULL selects the dictionary's meaning.

@@ -28,6 +28,23 @@ async def test_add_stores_the_classification(run_add, get_json):
     ]
 
 
+async def test_repeated_add_keeps_omitted_skills_and_topics(run_add, get_json):
+    await run_add("--skill=speaking", "--topic=film")
+
+    await run_add("--band=7")
+
+    video = await get_json(f"/videos/{VIDEO_ID}")
+    assert (video["skills"], video["topics"]) == (["speaking"], ["film"])
+
+
+async def test_repeated_add_with_an_empty_topic_clears_the_topics(run_add, get_json):
+    await run_add("--topic=film")
+
+    await run_add("--topic=")
+
+    assert (await get_json(f"/videos/{VIDEO_ID}"))["topics"] == []
+
+
 async def test_add_prints_the_schedule_in_the_publication_time_zone(run_add, monkeypatch):
     monkeypatch.setenv("PUBLICATION_TIME_ZONE", "Asia/Tokyo")
 

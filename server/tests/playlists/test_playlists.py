@@ -105,3 +105,11 @@ async def test_list_command_includes_an_empty_playlist(run_command, run_operatio
 @pytest.mark.usefixtures("playlist")
 async def test_command_reports_invalid_input(run_command, arguments, expected):
     assert (await run_command("playlists", *arguments)).stderr == f"Error: {expected}\n"
+
+
+async def test_removing_an_absent_video_is_an_error(run_command):
+    await run_command("playlists", "create", "Week 9")
+
+    result = await run_command("playlists", "remove-videos", "Week 9", "mistyped001")
+
+    assert result.stderr == "Error: videos not in playlist 'Week 9': mistyped001\n"

@@ -15,7 +15,7 @@ def subtitle_path(tmp_path):
 
 
 def run_preview(*arguments):
-    cli = create_cli(lambda: pytest.fail("preview must not open the services"))
+    cli = create_cli(lambda: pytest.fail("preview must not open the services"), ["subtitles"])
     return CliRunner().invoke(cli, ["subtitles", "preview", *map(str, arguments)])
 
 
@@ -30,7 +30,7 @@ def test_preview_prints_each_line_with_its_times(subtitle_path):
     assert result.stdout == "   0  0:01:01.250  0:01:03.000  We reached the harbour.\n"
 
 
-def test_preview_prints_json_and_sends_warnings_to_standard_error(subtitle_path):
+def test_json_preview_prints_only_the_lines(subtitle_path):
     subtitle_path.write_bytes(build_srt((0, 900, "be early")))
 
     result = run_preview(subtitle_path, "--json")
@@ -38,6 +38,13 @@ def test_preview_prints_json_and_sends_warnings_to_standard_error(subtitle_path)
     assert json.loads(result.stdout) == [
         {"index": 0, "startMs": 0, "endMs": 900, "text": "be early"}
     ]
+
+
+def test_preview_sends_warnings_to_standard_error(subtitle_path):
+    subtitle_path.write_bytes(build_srt((0, 900, "be early")))
+
+    result = run_preview(subtitle_path)
+
     assert result.stderr.startswith("Warning: the subtitles have little or no punctuation")
 
 
