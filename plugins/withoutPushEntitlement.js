@@ -1,0 +1,9 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+// expo-notifications always adds the push entitlement, which local reminders do not need.
+// Mods run in reverse order, so this plugin precedes it in app.json.
+module.exports = (config) =>
+  withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
