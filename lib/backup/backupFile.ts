@@ -13,7 +13,7 @@ const FORMAT_NAME = 'clipband-backup';
 const FORMAT_VERSION = 1;
 const MAX_SIZE_BYTES = 100_000_000;
 
-const headerSchema = v.looseObject({ format: v.literal(FORMAT_NAME), version: v.number() });
+const headerSchema = v.looseObject({ format: v.literal(FORMAT_NAME) });
 
 const backupSchema = v.object({
   // The store grants the purchase, and each phone grants its own consent and permission.
@@ -25,6 +25,8 @@ const backupSchema = v.object({
   practiceDays: v.array(practiceDaySchema),
   watchHistory: v.array(watchEntrySchema),
 });
+
+const fileSchema = v.object({ version: v.literal(FORMAT_VERSION), ...backupSchema.entries });
 
 export type Backup = v.InferOutput<typeof backupSchema>;
 
@@ -43,11 +45,11 @@ export function parseBackup(text: string): Backup {
   }
   if (!v.is(headerSchema, json.output))
     throw new BackupFileError("This file isn't a Clipband backup.");
-  if (json.output.version > FORMAT_VERSION) {
+  if (Number(json.output.version) > FORMAT_VERSION) {
     throw new BackupFileError('This backup is from a newer Clipband. Update the app first.');
   }
 
-  const backup = v.safeParse(backupSchema, json.output, { abortEarly: true });
+  const backup = v.safeParse(fileSchema, json.output, { abortEarly: true });
   if (!backup.success)
     throw new BackupFileError(`This backup is damaged at ${v.getDotPath(backup.issues[0])}.`);
   return backup.output;

@@ -8,7 +8,10 @@ export const DAILY_MINUTE_OPTIONS = [5, 10, 15, 30, 45] as const;
 
 export const settingsSchema = v.object({
   /** Null until the learner chooses; the device language applies meanwhile. */
-  targetLang: v.optional(v.nullable(v.string()), null),
+  targetLang: v.optional(
+    v.nullable(v.pipe(v.string(), v.regex(/^[a-z]{2,3}(-[A-Za-z]+)?$/))),
+    null,
+  ),
   fontSize: v.optional(v.picklist(['s', 'm', 'l']), 'm'),
   adsRemoved: v.optional(v.boolean(), false),
   playbackRate: v.optional(v.picklist(PLAYBACK_RATES), 1),
