@@ -10,7 +10,10 @@ import { E2E_API_URL, E2E_APP_PORT } from './environment';
 const BUILD_DIRECTORY = path.resolve('dev/dist');
 
 export function buildPreview(): void {
-  runExpoExport(['dev', '--platform', 'web', '--output-dir', BUILD_DIRECTORY], E2E_API_URL);
+  runExpoExport(
+    ['--platform', 'web', '--source-maps', '--output-dir', BUILD_DIRECTORY, 'dev'],
+    E2E_API_URL,
+  );
 }
 
 export function servePreview(): Server {
