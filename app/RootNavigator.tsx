@@ -12,6 +12,7 @@ import { DailyPlanScreen } from './coach/DailyPlanScreen';
 import { StudyGoalScreen } from './coach/StudyGoalScreen';
 import { GameScreen } from './games/GameScreen';
 import { linking } from './linking';
+import { MistakesScreen } from './mistakes/MistakesScreen';
 import { NoteEditorScreen } from './notes/NoteEditorScreen';
 import { NotesScreen } from './notes/NotesScreen';
 import { PhraseSearchScreen } from './phraseSearch/PhraseSearchScreen';
@@ -52,6 +53,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="Recordings" component={RecordingsScreen} />
             <Stack.Screen name="Notes" component={NotesScreen} />
             <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+            <Stack.Screen name="Mistakes" component={MistakesScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="PhraseSearch" component={PhraseSearchScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />

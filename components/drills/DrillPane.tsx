@@ -1,12 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { RecordExercise } from '@/components/recordings/RecordExercise';
 import { SegmentedControl } from '@/components/ui';
 import { useOpenDrill } from '@/hooks/drills/useOpenDrill';
 import { usePlayerSession } from '@/hooks/player/usePlayerSession';
-import { useBackHandler } from '@/hooks/useBackHandler';
 import type { DrillScore } from '@/lib/drills/drillResult';
 import { addLineScore, type LineScore } from '@/lib/drills/sessionScores';
 import type { DrillKind } from '@/lib/playback/activity';
@@ -24,17 +22,15 @@ interface Props {
   lineIndex: number;
   /** Leaves out the drill switch. */
   isCompact: boolean;
-  isCovered: boolean;
   onClose: () => void;
 }
 
 /** One drill session: an exercise per line, then the summary. */
-export function DrillPane({ kind, lineIndex, isCompact, isCovered, onClose }: Props): ReactNode {
+export function DrillPane({ kind, lineIndex, isCompact, onClose }: Props): ReactNode {
   const line = usePlayerSession().lines[lineIndex];
   const openDrill = useOpenDrill();
   const [scores, setScores] = useState<LineScore[]>([]);
   const Exercise = EXERCISES[kind];
-  useBackHandler(onClose);
 
   function addScore(score: DrillScore): void {
     setScores((previousScores) => addLineScore(previousScores, { ...score, lineIndex }));
@@ -46,7 +42,7 @@ export function DrillPane({ kind, lineIndex, isCompact, isCovered, onClose }: Pr
   }
 
   return (
-    <SafeAreaView aria-hidden={isCovered} edges={['bottom']} style={styles.pane}>
+    <>
       {line && !isCompact && (
         <View style={styles.drillSwitch}>
           <SegmentedControl
@@ -65,13 +61,17 @@ export function DrillPane({ kind, lineIndex, isCompact, isCovered, onClose }: Pr
           onNext={() => openDrill(kind, lineIndex + 1)}
         />
       ) : (
-        <DrillSummary scores={scores} onRestart={restartSession} onDone={onClose} />
+        <DrillSummary
+          scores={scores}
+          restartLabel="Start again"
+          onRestart={restartSession}
+          onDone={onClose}
+        />
       )}
-    </SafeAreaView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  pane: { flex: 1 },
   drillSwitch: { paddingHorizontal: spacingScale.lg, paddingTop: spacingScale.sm },
 });

@@ -18,6 +18,7 @@ import { ErrorTips } from './ErrorTips';
 
 interface Props {
   scores: LineScore[];
+  restartLabel: string;
   onRestart: () => void;
   onDone: () => void;
 }
@@ -59,7 +60,7 @@ function ScoreTotals({ scores }: Pick<Props, 'scores'>): ReactNode {
   );
 }
 
-export function DrillSummary({ scores, onRestart, onDone }: Props): ReactNode {
+export function DrillSummary({ scores, restartLabel, onRestart, onDone }: Props): ReactNode {
   return (
     <>
       <ScreenScrollView>
@@ -75,7 +76,7 @@ export function DrillSummary({ scores, onRestart, onDone }: Props): ReactNode {
         )}
       </ScreenScrollView>
       <ButtonRow>
-        <Button variant="outline" label="Start again" onPress={onRestart} />
+        <Button variant="outline" label={restartLabel} onPress={onRestart} />
         <Button label="Done" onPress={onDone} />
       </ButtonRow>
     </>

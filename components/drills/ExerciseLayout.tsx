@@ -8,24 +8,29 @@ import { canPlayVideo } from '@/lib/playback/playerConnection';
 
 import { ExerciseScrollView } from './ExerciseScrollView';
 
-const NO_PLAYBACK_MESSAGES = {
-  offline: "You're offline, so the line can't be played.",
-  failed: "The video didn't load, so the line can't be played.",
-  unavailable: "The video is unavailable, so the line can't be played.",
+const NO_PLAYBACK_REASONS = {
+  offline: "You're offline",
+  failed: "The video didn't load",
+  unavailable: 'The video is unavailable',
 };
 
 interface Props extends PropsWithChildren {
   /** Stays in view below the scrolling content, and above the keyboard. */
   footer: ReactNode;
+  audioName?: 'line' | 'passage';
 }
 
-export function ExerciseLayout({ footer, children }: Props): ReactNode {
+export function ExerciseLayout({ footer, audioName = 'line', children }: Props): ReactNode {
   const status = usePlaybackState((state) => state.status);
   return (
     <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.container}>
       <ExerciseScrollView>
         {!canPlayVideo(status) && (
-          <Notice icon="video-slash" tone="orange" message={NO_PLAYBACK_MESSAGES[status]} />
+          <Notice
+            icon="video-slash"
+            tone="orange"
+            message={`${NO_PLAYBACK_REASONS[status]}, so the ${audioName} can't be played.`}
+          />
         )}
         {children}
       </ExerciseScrollView>

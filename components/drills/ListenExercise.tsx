@@ -4,8 +4,8 @@ import { Keyboard } from 'react-native';
 import { Button, ButtonRow } from '@/components/ui';
 import { useLineAutoplay } from '@/hooks/drills/useLineAutoplay';
 import { useSubmitScore } from '@/hooks/drills/useSubmitScore';
-import type { ErrorType } from '@/lib/drills/errorTypes';
-import { type GradedBlank, scoreBlanks } from '@/lib/drills/gradeLine';
+import type { Blank } from '@/lib/drills/blanks';
+import { type GradedBlank, listMissedAnswers, scoreBlanks } from '@/lib/drills/gradeLine';
 
 import { BlankSentence } from './BlankSentence';
 import { dismissCaptionsHint } from './CaptionsHint';
@@ -17,11 +17,11 @@ import { ListenForm } from './ListenForm';
 import { ReplayButton } from './ReplayButton';
 
 interface Props extends ScoredExerciseProps {
-  /** Words that give practice in this mistake are blanked first. */
-  favouredErrorType?: ErrorType;
+  /** Replaces the random choice of blanks. */
+  presetBlanks?: Blank[];
 }
 
-export function ListenExercise({ line, favouredErrorType, onScore, onNext }: Props): ReactNode {
+export function ListenExercise({ line, presetBlanks, onScore, onNext }: Props): ReactNode {
   const submitScore = useSubmitScore(line);
   const [gradedBlanks, setGradedBlanks] = useState<GradedBlank[] | null>(null);
   useLineAutoplay(line.index);
@@ -31,18 +31,13 @@ export function ListenExercise({ line, favouredErrorType, onScore, onNext }: Pro
     Keyboard.dismiss();
     dismissCaptionsHint();
     setGradedBlanks(blanks);
-    submitScore(score);
+    submitScore(score, listMissedAnswers(blanks));
     onScore(score);
   }
 
   if (!gradedBlanks) {
     return (
-      <ListenForm
-        line={line}
-        favouredErrorType={favouredErrorType}
-        onCheck={showGrades}
-        onNext={onNext}
-      />
+      <ListenForm line={line} presetBlanks={presetBlanks} onCheck={showGrades} onNext={onNext} />
     );
   }
   return (

@@ -2,8 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow, LabeledInput } from '@/components/ui';
-import { selectBlanks } from '@/lib/drills/blanks';
-import type { ErrorType } from '@/lib/drills/errorTypes';
+import { type Blank, selectBlanks } from '@/lib/drills/blanks';
 import { gradeBlanks, type GradedBlank, gradeDictation } from '@/lib/drills/gradeLine';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { spacingScale } from '@/theme';
@@ -18,13 +17,13 @@ import { ReplayButton } from './ReplayButton';
 const MAX_DICTATION_LENGTH = 500;
 
 interface Props extends ExerciseProps {
-  favouredErrorType?: ErrorType;
+  presetBlanks?: Blank[];
   onCheck: (gradedBlanks: GradedBlank[]) => void;
 }
 
-export function ListenForm({ line, favouredErrorType, onCheck, onNext }: Props): ReactNode {
+export function ListenForm({ line, presetBlanks, onCheck, onNext }: Props): ReactNode {
   const isDictation = useSettingsStore((settings) => settings.listenMode === 'dictation');
-  const [blanks] = useState(() => selectBlanks(line.text, Math.random, favouredErrorType));
+  const [blanks] = useState(() => presetBlanks ?? selectBlanks(line.text, Math.random));
   const [answers, setAnswers] = useState(() => blanks.map(() => ''));
   const [dictation, setDictation] = useState('');
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { ListeningTestRow } from '@/components/listeningTest/ListeningTestRow';
 import { Card, ListRow, ScreenScrollView } from '@/components/ui';
-import { useOpenDrill } from '@/hooks/drills/useOpenDrill';
+import { useOpenActivity } from '@/hooks/drills/useOpenActivity';
 
 import { DRILL_CHOICES } from './drillChoices';
 
 export function PractiseTab(): ReactNode {
-  const openDrill = useOpenDrill();
+  const openActivity = useOpenActivity();
   return (
     <ScreenScrollView>
       <Card>
@@ -17,9 +18,17 @@ export function PractiseTab(): ReactNode {
             tone={tone}
             title={title}
             description={description}
-            onPress={() => openDrill(kind, 0)}
+            onPress={() => openActivity({ type: 'drill', kind, lineIndex: 0 })}
           />
         ))}
+        <ListeningTestRow />
+        <ListRow
+          icon="bullseye"
+          tone="red"
+          title="Practise my mistakes"
+          description="Lines you missed here, and more like them"
+          onPress={() => openActivity({ type: 'mistakes' })}
+        />
       </Card>
     </ScreenScrollView>
   );

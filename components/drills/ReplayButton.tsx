@@ -7,9 +7,11 @@ import { canPlayVideo } from '@/lib/playback/playerConnection';
 interface Props {
   lineIndex: number;
   disabled?: boolean;
+  variant?: 'outline' | 'text';
+  'aria-label'?: string;
 }
 
-export function ReplayButton({ lineIndex, disabled = false }: Props): ReactNode {
+export function ReplayButton({ lineIndex, disabled = false, ...buttonProps }: Props): ReactNode {
   const { controller } = usePlayerSession();
   const canPlay = usePlaybackState((state) => canPlayVideo(state.status));
   return (
@@ -19,6 +21,7 @@ export function ReplayButton({ lineIndex, disabled = false }: Props): ReactNode 
       label="Replay"
       disabled={disabled || !canPlay}
       onPress={() => void controller.playLines(lineIndex)}
+      {...buttonProps}
     />
   );
 }

@@ -1,14 +1,18 @@
 import { type ReactNode, useState } from 'react';
 
+import { ActivityPane } from '@/components/drills/ActivityPane';
 import { DrillHeader } from '@/components/drills/DrillHeader';
 import { DrillPane } from '@/components/drills/DrillPane';
+import { ListeningTestPane } from '@/components/listeningTest/ListeningTestPane';
+import { VideoMistakes } from '@/components/mistakes/VideoMistakes';
+import { ScreenHeader } from '@/components/ui';
 import { useHasLimitedHeight } from '@/hooks/drills/useHasLimitedHeight';
-import { OpenDrillContext } from '@/hooks/drills/useOpenDrill';
+import { OpenActivityContext } from '@/hooks/drills/useOpenActivity';
 import { usePlaybackController } from '@/hooks/player/usePlaybackController';
 import { PlayerSessionContext } from '@/hooks/player/usePlayerSession';
 import type { SubtitleLine } from '@/lib/api/types';
 import type { CachedVideo } from '@/lib/database/videos';
-import type { DrillKind, PlayerActivity } from '@/lib/playback/activity';
+import type { PlayerActivity } from '@/lib/playback/activity';
 import { findLineIndex } from '@/lib/playback/timeline';
 
 import { ActivityArea } from './ActivityArea';
@@ -33,11 +37,12 @@ export function PlayerWorkspace({ video, lines, startMs, initialActivity }: Prop
   const [isSpeedSheetOpen, setIsSpeedSheetOpen] = useState(false);
   const drill = activity.type === 'drill' ? activity : null;
   const lineIndex = drill?.lineIndex ?? initialLineIndex;
-  const isCompact = drill?.kind === 'listen' && hasLimitedHeight;
+  const acceptsTyping = drill ? drill.kind === 'listen' : activity.type !== 'study';
+  const isCompact = acceptsTyping && hasLimitedHeight;
 
-  function openDrill(kind: DrillKind, drillLineIndex: number): void {
+  function openActivity(nextActivity: PlayerActivity): void {
     controller.setRepeating(false);
-    setActivity({ type: 'drill', kind, lineIndex: drillLineIndex });
+    setActivity(nextActivity);
   }
 
   function closeActivity(): void {
@@ -45,34 +50,43 @@ export function PlayerWorkspace({ video, lines, startMs, initialActivity }: Prop
     setActivity({ type: 'study' });
   }
 
+  const headerProps = { onClose: closeActivity, onSpeedPress: () => setIsSpeedSheetOpen(true) };
+  const drillTitle =
+    lineIndex < lines.length ? `Line ${lineIndex + 1} of ${lines.length}` : 'Summary';
+  const headers: Record<PlayerActivity['type'], ReactNode> = {
+    study: <PlayerHeader />,
+    drill: <DrillHeader title={drillTitle} {...headerProps} />,
+    mistakes: <DrillHeader title="My mistakes" {...headerProps} />,
+    listeningTest: <ScreenHeader title="Listening test" onClose={closeActivity} />,
+  };
+
   return (
     <PlayerSessionContext value={{ video, lines, controller }}>
-      <OpenDrillContext value={openDrill}>
-        {activity.type === 'study' && <PlayerHeader />}
-        {drill && !isCompact && (
-          <DrillHeader
-            title={
-              lineIndex < lines.length ? `Line ${lineIndex + 1} of ${lines.length}` : 'Summary'
-            }
-            onClose={closeActivity}
-            onSpeedPress={() => setIsSpeedSheetOpen(true)}
-          />
-        )}
+      <OpenActivityContext value={openActivity}>
+        {!isCompact && headers[activity.type]}
         <VideoSurface />
         <ActivityArea>
-          {activity.type === 'study' && <StudyPane />}
-          {drill && (
-            <DrillPane
-              kind={drill.kind}
-              lineIndex={lineIndex}
-              isCompact={isCompact}
-              isCovered={isSpeedSheetOpen}
-              onClose={closeActivity}
-            />
+          {activity.type === 'study' ? (
+            <StudyPane />
+          ) : (
+            <ActivityPane isCovered={isSpeedSheetOpen} onClose={closeActivity}>
+              {drill && (
+                <DrillPane
+                  kind={drill.kind}
+                  lineIndex={lineIndex}
+                  isCompact={isCompact}
+                  onClose={closeActivity}
+                />
+              )}
+              {activity.type === 'mistakes' && <VideoMistakes onClose={closeActivity} />}
+              {activity.type === 'listeningTest' && (
+                <ListeningTestPane initialDraft={activity.draft} onClose={closeActivity} />
+              )}
+            </ActivityPane>
           )}
           {isSpeedSheetOpen && <SpeedSheet onClose={() => setIsSpeedSheetOpen(false)} />}
         </ActivityArea>
-      </OpenDrillContext>
+      </OpenActivityContext>
     </PlayerSessionContext>
   );
 }

@@ -1,16 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, LinearProgress } from '@/components/ui';
+import { AppText, Button, Card, LinearProgress } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { countErrorTypes, ERROR_ADVICE, type ErrorType } from '@/lib/drills/errorTypes';
 import { spacingScale } from '@/theme';
 
 export function LostMarksCard({ errorTypes }: { errorTypes: readonly ErrorType[] }): ReactNode {
+  const navigation = useAppNavigation();
   return (
     <Card>
-      <AppText role="heading" variant="bodyStrong">
-        Where you lose marks
-      </AppText>
+      <View style={[styles.row, styles.header]}>
+        <AppText role="heading" variant="bodyStrong" style={styles.title}>
+          Where you lose marks
+        </AppText>
+        <Button
+          variant="text"
+          label="Practise"
+          aria-label="Practise my mistakes"
+          onPress={() => navigation.navigate('Mistakes')}
+        />
+      </View>
       {errorTypes.length === 0 && (
         <AppText color="textMuted">
           Try the Listen drill on any video. Your most common mistakes will show here.
@@ -38,6 +48,9 @@ export function LostMarksCard({ errorTypes }: { errorTypes: readonly ErrorType[]
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.sm },
+  // The button's touch target reaches into the card's padding.
+  header: { marginTop: -spacingScale.md, marginBottom: -spacingScale.sm },
+  title: { flex: 1 },
   label: { flex: 5 },
   bar: { flex: 6 },
   count: { minWidth: spacingScale.xl },

@@ -1,12 +1,8 @@
-import { createContext } from 'react';
-
-import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { DrillKind } from '@/lib/playback/activity';
 
-type DrillOpener = (kind: DrillKind, lineIndex: number) => void;
+import { useOpenActivity } from './useOpenActivity';
 
-export const OpenDrillContext = createContext<DrillOpener | null>(null);
-
-export function useOpenDrill(): DrillOpener {
-  return useRequiredContext(OpenDrillContext, 'OpenDrillContext');
+export function useOpenDrill(): (kind: DrillKind, lineIndex: number) => void {
+  const openActivity = useOpenActivity();
+  return (kind, lineIndex) => openActivity({ type: 'drill', kind, lineIndex });
 }

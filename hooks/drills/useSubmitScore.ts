@@ -9,13 +9,20 @@ import type { DrillScore } from '@/lib/drills/drillResult';
 import { buildLineReference } from '@/lib/drills/lineReference';
 import { playAnswerHaptic } from '@/lib/haptics';
 
-/** Returns a function that saves an attempt, and signals its score by touch and to screen readers. */
-export function useSubmitScore(line: SubtitleLine): (score: DrillScore) => void {
+/** Signals a score by touch and to screen readers. */
+export function announceScore({ correct, total }: DrillScore): void {
+  playAnswerHaptic(correct === total);
+  AccessibilityInfo.announceForAccessibility(`${correct} of ${total} correct`);
+}
+
+/** Returns a function that saves an attempt and announces its score. */
+export function useSubmitScore(
+  line: SubtitleLine,
+): (score: DrillScore, missedAnswers?: string[]) => void {
   const { mutate: saveResults } = useDatabaseMutation(DRILL_RESULTS_QUERY_KEY, saveDrillResults);
-  return (score) => {
+  return (score, missedAnswers) => {
     const at = new Date().toISOString();
-    saveResults([{ id: randomUUID(), ...buildLineReference(line), ...score, at }]);
-    playAnswerHaptic(score.correct === score.total);
-    AccessibilityInfo.announceForAccessibility(`${score.correct} of ${score.total} correct`);
+    saveResults([{ id: randomUUID(), ...buildLineReference(line), ...score, missedAnswers, at }]);
+    announceScore(score);
   };
 }

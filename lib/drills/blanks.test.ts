@@ -10,8 +10,8 @@ const randomArbitrary = fc
   .infiniteStream(fc.nat(999))
   .map((values) => () => values.next().value / 1000);
 
-function listAnswers(lineText, favouredErrorType?) {
-  return selectBlanks(lineText, () => 0, favouredErrorType).map(({ expectedText }) => expectedText);
+function listAnswers(lineText, isEligible?) {
+  return selectBlanks(lineText, () => 0, isEligible).map(({ expectedText }) => expectedText);
 }
 
 test.each([
@@ -44,8 +44,12 @@ test.each([
   ['verbEnding', 'closed'],
   ['number', 'six'],
   ['spelling', 'yesterday'],
-])('favours the word that practises %s', (errorType, expectedText) => {
-  expect(listAnswers('six shops closed yesterday', errorType)).toEqual([expectedText]);
+])('finds the word that practises %s', (errorType, expectedText) => {
+  const answers = listAnswers('six shops closed yesterday', ({ errorTypes }) =>
+    errorTypes.includes(errorType),
+  );
+
+  expect(answers).toEqual([expectedText]);
 });
 
 test('blanks 30% of any line, and at least one word', () => {

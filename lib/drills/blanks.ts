@@ -19,7 +19,6 @@ const WORD_CLASS_RANKS = {
   name: 4,
   contraction: 4,
 };
-const FAVOURED_RANK = 0;
 
 export type WordClass = keyof typeof WORD_CLASS_RANKS;
 
@@ -81,22 +80,16 @@ export function listBlankCandidates(lineText: string): BlankCandidate[] {
   return candidates;
 }
 
-/** Returns a line's blanks in reading order. */
+/** Returns a line's blanks in reading order. With `isEligible`, there may be fewer or none. */
 export function selectBlanks(
   lineText: string,
   random: RandomSource,
-  favouredErrorType?: ErrorType,
+  isEligible: (candidate: BlankCandidate) => boolean = () => true,
 ): BlankCandidate[] {
   const candidates = listBlankCandidates(lineText);
   const wordCount = candidates.at(-1)?.endIndex ?? 0;
-
-  function getRank({ errorTypes, wordClass }: BlankCandidate): number {
-    const isFavoured = errorTypes.some((errorType) => errorType === favouredErrorType);
-    return isFavoured ? FAVOURED_RANK : WORD_CLASS_RANKS[wordClass];
-  }
-
-  return shuffleItems(candidates, random)
-    .sort((first, second) => getRank(first) - getRank(second))
+  return shuffleItems(candidates.filter(isEligible), random)
+    .sort((first, second) => WORD_CLASS_RANKS[first.wordClass] - WORD_CLASS_RANKS[second.wordClass])
     .slice(0, getBlankCount(wordCount))
     .sort((first, second) => first.startIndex - second.startIndex);
 }

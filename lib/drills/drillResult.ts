@@ -17,6 +17,8 @@ export const drillResultSchema = v.pipe(
     total: wholeNumberSchema,
     /** One element per wrong answer of a Listen drill. */
     errorTypes: v.array(v.picklist(ERROR_TYPES)),
+    /** What each wrong answer of a Listen drill should have been. */
+    missedAnswers: v.optional(v.array(textSchema)),
     at: timestampSchema,
   }),
   v.check(({ correct, total }) => correct <= total, 'correct must not exceed total'),

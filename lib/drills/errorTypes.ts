@@ -39,7 +39,7 @@ export const ERROR_ADVICE: Record<ErrorType, { label: string; title: string; tip
   substitution: {
     label: 'Different words',
     title: 'That was a different word',
-    tip: 'Replay the line more slowly, and notice how the word joins its neighbours.',
+    tip: 'Replay the line, and notice how the word joins its neighbours.',
   },
 };
 

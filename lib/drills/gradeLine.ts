@@ -74,6 +74,10 @@ export function gradeDictation(lineText: string, typedText: string): GradedBlank
   });
 }
 
+export function listMissedAnswers(gradedBlanks: readonly GradedBlank[]): string[] {
+  return gradedBlanks.filter(({ isCorrect }) => !isCorrect).map(({ expectedText }) => expectedText);
+}
+
 export function scoreBlanks(gradedBlanks: readonly GradedBlank[]): DrillScore {
   const errorTypes = gradedBlanks.flatMap(({ errorType }) => errorType ?? []);
   const total = gradedBlanks.length;

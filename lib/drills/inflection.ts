@@ -32,7 +32,8 @@ const NON_PLURAL_PATTERN =
   /(ous|ics|wards|^always|^sometimes|^perhaps|^whereas|^besides|^thus|^plus)$/;
 const NON_VERB_PATTERN = /(thing|eed|^morning|^evening|^hundred)$/;
 
-function listVerbBases(term: string): string[] {
+/** Lists a term with each word that it may be an inflection of. Some are not real words. */
+export function listBaseForms(term: string): string[] {
   const bases = [term, IRREGULAR_BASES.get(term) ?? term];
   if (isFunctionWord(term)) return bases;
   const [, stem] = /^(.*[aeiouy].*)(?:ed|ing)$/.exec(term) ?? [];
@@ -59,8 +60,8 @@ export function areFormsOfOneVerb(firstTerm: string, secondTerm: string): boolea
   // `stoped` for `stopped` has the right ending.
   if (['ed', 'ing', 's'].some((ending) => terms.every((term) => term.endsWith(ending))))
     return false;
-  const secondBases = listVerbBases(secondTerm);
-  return listVerbBases(firstTerm).some((base) => secondBases.includes(base));
+  const secondBases = listBaseForms(secondTerm);
+  return listBaseForms(firstTerm).some((base) => secondBases.includes(base));
 }
 
 /** The word after a subject pronoun is a verb, even where it looks like a plural: `she works`. */
@@ -75,5 +76,5 @@ export function isPluralNoun(term: string): boolean {
 export function isInflectedVerb(term: string): boolean {
   if (isFunctionWord(term) || NON_VERB_PATTERN.test(term)) return false;
   if (term.endsWith('s')) return UNAMBIGUOUS_VERBS.has(singular(term));
-  return !isPluralNoun(term) && listVerbBases(term).some((base) => base !== term);
+  return !isPluralNoun(term) && listBaseForms(term).some((base) => base !== term);
 }

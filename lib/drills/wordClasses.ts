@@ -35,8 +35,12 @@ export function isContraction(word: string): boolean {
   return normalizeText(word).includes("'");
 }
 
+export function isCalendarWord(word: string): boolean {
+  return CALENDAR_WORDS.has(normalizeText(word).replace(/s$/, ''));
+}
+
 export function isCapitalized(word: string): boolean {
-  return /^\p{Lu}/u.test(word) && !CALENDAR_WORDS.has(normalizeText(word).replace(/s$/, ''));
+  return /^\p{Lu}/u.test(word) && !isCalendarWord(word);
 }
 
 /** A capital letter shows a name only inside a sentence. */

@@ -36,6 +36,7 @@ export type StackParamList = {
   Notes: { videoId: string; timestampMs: number } | undefined;
   NoteEditor: { noteId?: string; videoId?: string; timestampMs?: number } | undefined;
   Recordings: undefined;
+  Mistakes: undefined;
   History: undefined;
   PhraseSearch: PhraseQuery;
   Settings: undefined;

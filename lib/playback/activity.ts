@@ -1,3 +1,5 @@
+import type { TestDraft } from '@/lib/listeningTest/listeningTest';
+
 export type DrillKind = 'listen' | 'speak' | 'record';
 
 export interface DrillActivity {
@@ -8,4 +10,8 @@ export interface DrillActivity {
 }
 
 /** What the Player shows under the video. */
-export type PlayerActivity = { type: 'study' } | DrillActivity;
+export type PlayerActivity =
+  | { type: 'study' }
+  | DrillActivity
+  | { type: 'mistakes' }
+  | { type: 'listeningTest'; draft: TestDraft };

@@ -13,8 +13,8 @@ export function buildDrillResult(overrides: Partial<DrillResult> = {}): DrillRes
     correct: 1,
     total: 2,
     errorTypes: ['plural'],
+    missedAnswers: ['years'],
     at: NOW.toISOString(),
-    localDate: '2027-01-08',
     ...overrides,
   };
 }
