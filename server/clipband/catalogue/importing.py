@@ -22,6 +22,7 @@ from clipband.catalogue.records import (
 )
 from clipband.catalogue.schemas import VideoStatus, VideoSummary
 from clipband.catalogue.subtitle_storage import check_lines_fit_video, load_lines, save_lines
+from clipband.dictionary.storage import DictionaryCache
 from clipband.errors import InvalidInputError
 from clipband.playlists.editing import append_to_playlist
 from clipband.services import Services
@@ -114,6 +115,7 @@ async def import_video(
     host_video: HostVideo,
     transcript: Transcript,
     options: VideoOptions,
+    dictionary_cache: DictionaryCache | None = None,
 ) -> ImportResult:
     """Create or update a video with its lines, word list and playlist entries.
 
@@ -137,10 +139,14 @@ async def import_video(
 
     if "imported_subtitles_digest" in changed_values:
         await save_lines(connection, video_id, transcript.lines)
-        await rebuild_word_list(connection, video_id, transcript.lines, video.band_min)
+        await rebuild_word_list(
+            connection, video_id, transcript.lines, video.band_min, dictionary_cache
+        )
     elif "band_min" in changed_values:
         stored_lines = await load_lines(connection, video_id)
-        await rebuild_word_list(connection, video_id, stored_lines, video.band_min)
+        await rebuild_word_list(
+            connection, video_id, stored_lines, video.band_min, dictionary_cache
+        )
     appended = [await append_to_playlist(connection, name, video_id) for name in options.playlists]
 
     outcome = ImportOutcome.UNCHANGED

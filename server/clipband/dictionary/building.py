@@ -2,9 +2,8 @@
 
 from collections import ChainMap
 from collections.abc import Iterator
-from concurrent.futures import Executor, ProcessPoolExecutor
+from concurrent.futures import Executor
 from itertools import repeat
-from multiprocessing import get_context
 from pathlib import Path
 
 from rich.progress import Progress
@@ -16,7 +15,7 @@ from clipband.dictionary.inflected_headwords import resolve_inflected_headwords
 from clipband.dictionary.pronunciation import Transcriptions, read_transcriptions
 from clipband.dictionary.wordnet import read_synsets
 from clipband.dictionary.wordnet_senses import build_senses, list_headwords_by_synset
-from clipband.garbage_collection import configure_garbage_collector
+from clipband.process_pool import create_process_pool
 
 MAX_SENSE_COUNT = 8
 WORKER_COUNT = 2
@@ -50,10 +49,7 @@ def build_dictionary(
     task_id = progress.add_task("Reading WordNet", total=None)
     transcriptions = read_transcriptions(pronunciations_path) if pronunciations_path else {}
     everyday_senses = read_everyday_senses()
-    # Forking is unsafe while the thread of `progress` runs.
-    with ProcessPoolExecutor(
-        WORKER_COUNT, get_context("spawn"), initializer=configure_garbage_collector
-    ) as executor:
+    with create_process_pool(WORKER_COUNT) as executor:
         # These first batches also make the workers load their data while WordNet is read.
         everyday_details = submit_lookups(executor, list(everyday_senses), transcriptions)
         synsets = read_synsets(wordnet_directory)

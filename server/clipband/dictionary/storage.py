@@ -34,6 +34,19 @@ async def find_entries(connection: AsyncConnection, forms: Iterable[str]) -> Ent
     return dict(entries_by_form)
 
 
+class DictionaryCache:
+    """Lets the videos of one feed share lookups, because most of their words are common."""
+
+    def __init__(self) -> None:
+        self._requested_forms: set[str] = set()
+        self._entries_by_form: EntriesByForm = {}
+
+    async def find_entries(self, connection: AsyncConnection, forms: set[str]) -> EntriesByForm:
+        self._entries_by_form |= await find_entries(connection, forms - self._requested_forms)
+        self._requested_forms |= forms
+        return {form: entries for form in forms if (entries := self._entries_by_form.get(form))}
+
+
 async def is_dictionary_loaded(connection: AsyncConnection) -> bool:
     return await connection.scalar(select(DictionaryEntryRecord.word).limit(1)) is not None
 

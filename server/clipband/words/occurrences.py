@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from clipband.dictionary.entries import EntriesByForm, Entry
 from clipband.dictionary.lookup import find_phrasal_verb
 from clipband.dictionary.part_of_speech import rank_entries
-from clipband.dictionary.storage import find_entries, is_dictionary_loaded
+from clipband.dictionary.storage import DictionaryCache, is_dictionary_loaded
 from clipband.dictionary.tokens import Token, is_content_word, list_stems, split_tokens
 from clipband.errors import ServiceUnavailableError
 from clipband.subtitles.schemas import TimedLine
@@ -52,14 +52,16 @@ def group_occurrences(
 
 
 async def index_transcript(
-    connection: AsyncConnection, lines: Sequence[TimedLine]
+    connection: AsyncConnection,
+    lines: Sequence[TimedLine],
+    dictionary_cache: DictionaryCache | None = None,
 ) -> TranscriptIndex:
     tokens_by_line_index = {line.index: split_tokens(line.text) for line in lines}
     tokens = [
         token for token in chain(*tokens_by_line_index.values()) if is_content_word(token.text)
     ]
     forms = {form for token in tokens for form in (token.form, token.phrasal_form) if form}
-    entries_by_form = await find_entries(connection, forms)
+    entries_by_form = await (dictionary_cache or DictionaryCache()).find_entries(connection, forms)
     if not entries_by_form and not await is_dictionary_loaded(connection):
         raise ServiceUnavailableError(
             "word lists need the dictionary; run `clipband dictionary load DIRECTORY`"

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from clipband.catalogue.models import HAS_BEEN_PUBLISHED, VideoRecord
 from clipband.catalogue.queries import get_video
+from clipband.dictionary.storage import DictionaryCache
 from clipband.subtitles.schemas import TimedLine
 from clipband.words.added_words import build_added_word
 from clipband.words.models import VideoWordRecord, WordCorrectionRecord
@@ -55,7 +56,12 @@ async def write_word_list(
 
 
 async def rebuild_word_list(
-    connection: AsyncConnection, video_id: str, lines: Sequence[TimedLine], band_min: float
+    connection: AsyncConnection,
+    video_id: str,
+    lines: Sequence[TimedLine],
+    band_min: float,
+    dictionary_cache: DictionaryCache | None = None,
 ) -> None:
     """Replace the list, keeping the curator's corrections. The caller marks the video changed."""
-    await write_word_list(connection, video_id, await index_transcript(connection, lines), band_min)
+    index = await index_transcript(connection, lines, dictionary_cache)
+    await write_word_list(connection, video_id, index, band_min)
