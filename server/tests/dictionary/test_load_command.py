@@ -1,4 +1,8 @@
 import pytest
+from rich.progress import Progress
+
+from clipband.dictionary.building import build_dictionary
+from clipband.dictionary.storage import replace_dictionary
 
 # Invented records in WordNet's format.
 WORDNET_FILES = {
@@ -33,20 +37,29 @@ go%2:38:00:: 00000001 1 300
 }
 
 
+def write_wordnet_files(directory):
+    for file_name, content in WORDNET_FILES.items():
+        (directory / file_name).write_text(content)
+    return directory
+
+
 @pytest.fixture
 def wordnet_directory(tmp_path):
-    for file_name, content in WORDNET_FILES.items():
-        (tmp_path / file_name).write_text(content)
-    return tmp_path
+    return write_wordnet_files(tmp_path)
+
+
+@pytest.fixture(scope="module")
+def forms_by_entry(tmp_path_factory):
+    """Built once, because the worker processes take seconds to load the language data."""
+    directory = write_wordnet_files(tmp_path_factory.mktemp("wordnet"))
+    pronunciations_path = directory / "cmudict.dict"
+    pronunciations_path.write_text("harbor HH AA1 R B ER0\n")
+    return build_dictionary(directory, pronunciations_path, Progress(disable=True))
 
 
 @pytest.fixture
-async def get_entry(run_command, client, wordnet_directory):
-    pronunciations_path = wordnet_directory / "cmudict.dict"
-    pronunciations_path.write_text("harbor HH AA1 R B ER0\n")
-    await run_command(
-        "dictionary", "load", wordnet_directory, "--pronunciations", pronunciations_path
-    )
+async def get_entry(run_operation, client, forms_by_entry):
+    await run_operation(replace_dictionary, forms_by_entry)
 
     async def get_entry(word):
         return (await client.get(f"/dictionary/{word}")).json()
@@ -78,7 +91,7 @@ async def test_name_gets_no_entry(get_entry):
     assert (await get_entry("washington"))["code"] == "not_found"
 
 
-async def test_rare_plural_entry_gives_way_to_the_singular(get_entry):
+async def test_rare_plural_entry_is_replaced_by_the_singular(get_entry):
     assert list_meanings(await get_entry("years")) == ["twelve months"]
 
 
@@ -86,7 +99,7 @@ async def test_common_plural_keeps_its_own_entry(get_entry):
     assert (await get_entry("glasses?context=I wear glasses"))["word"] == "glasses"
 
 
-async def test_rare_participle_entry_gives_way_to_the_verb(get_entry):
+async def test_rare_participle_entry_is_replaced_by_the_verb(get_entry):
     assert (await get_entry("going"))["word"] == "go"
 
 
