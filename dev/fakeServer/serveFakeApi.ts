@@ -15,7 +15,10 @@ const RESPONSE_HEADERS = {
 };
 
 /** Serves `data` over HTTP. Each `thumbnailUrl` in it is the path of a demo thumbnail. */
-export function serveFakeApi(data: FakeApiData, apiUrl: string): Server {
+export function serveFakeApi(
+  data: FakeApiData,
+  apiUrl: string,
+): { apiServer: FakeApiServer; httpServer: Server } {
   const videos = data.videos.map((video) => ({
     ...video,
     thumbnailUrl: apiUrl + video.thumbnailUrl,
@@ -23,7 +26,7 @@ export function serveFakeApi(data: FakeApiData, apiUrl: string): Server {
   const apiServer = new FakeApiServer({ ...data, videos });
   const serveThumbnail = sirv(THUMBNAIL_DIRECTORY);
 
-  return createServer((request, response) => {
+  const httpServer = createServer((request, response) => {
     serveThumbnail(request, response, async () => {
       const { method, url } = request;
       if (method === 'OPTIONS') return void response.writeHead(204, RESPONSE_HEADERS).end();
@@ -34,4 +37,5 @@ export function serveFakeApi(data: FakeApiData, apiUrl: string): Server {
       response.writeHead(reply.status, RESPONSE_HEADERS).end(await reply.text());
     });
   }).listen(new URL(apiUrl).port);
+  return { apiServer, httpServer };
 }
