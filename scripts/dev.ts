@@ -1,7 +1,6 @@
 // `npm run dev` and, with --fixed-json, `npm run dev:app`.
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { networkInterfaces } from 'node:os';
 
 import concurrently from 'concurrently';
 
@@ -10,6 +9,7 @@ import { DEV_API_PORT, DEV_APP_PORT } from '@/dev/ports';
 import { EXPO_OFFLINE_ENVIRONMENT } from './expo';
 import {
   exitWithMessage,
+  getDevServerEnvironment,
   prepareDemoDatabase,
   PYTHON_PATH,
   SERVER_DIRECTORY,
@@ -25,19 +25,11 @@ async function requireFreePort(port: number, serviceName: string): Promise<void>
   await once(server.close(), 'close');
 }
 
-/** Returns the address at which a phone on the same network reaches this machine. */
-function getLanHostname(): string {
-  const lanInterface = Object.values(networkInterfaces())
-    .flat()
-    .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
-  return process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? lanInterface?.address ?? 'localhost';
-}
-
 async function startDevelopment(usesFixedJson: boolean): Promise<void> {
   await requireFreePort(DEV_API_PORT, 'the API');
   await requireFreePort(DEV_APP_PORT, 'Expo');
 
-  const env = { DEV_API_URL: `http://${getLanHostname()}:${DEV_API_PORT}` };
+  const env = getDevServerEnvironment();
   if (!usesFixedJson) prepareDemoDatabase(env);
 
   const fixedJsonServer = { command: 'tsx dev/fakeServer/main.ts', env };

@@ -1,6 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+
+import { DEV_API_PORT } from '@/dev/ports';
 
 export const SERVER_DIRECTORY = path.resolve('server');
 export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
@@ -8,6 +11,16 @@ export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 export function exitWithMessage(message: string): never {
   console.error(`\n${message}\n`);
   process.exit(1);
+}
+
+/** Gives the demo thumbnails an address that a phone on the same network reaches. */
+export function getDevServerEnvironment(): Record<string, string> {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
+  const hostname =
+    process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? lanInterface?.address ?? 'localhost';
+  return { DEV_API_URL: `http://${hostname}:${DEV_API_PORT}` };
 }
 
 /** Runs `python -m` in the server's environment and returns its output. A failure ends this process. */
