@@ -1,4 +1,11 @@
-/* The browser draws these two controls in its own colours. Phones ignore this file. */
+/* Makes the browser preview behave as a phone does. Phones ignore this file. */
+
+/* A covered screen keeps its layout. At a height of zero, its lists would render every row. */
+div[style*='display: none']:is([aria-hidden='true'], :has(> [aria-hidden='true'])) {
+  display: flex !important;
+  visibility: hidden;
+}
+
 div:has(> input[role='switch']:checked) > div:nth-child(2) {
   background-color: white !important;
 }

@@ -1,6 +1,5 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 
 /** Returns the phone's calendar day at an instant, as `yyyy-MM-dd`. */
 export function formatLocalDate(instant: Date | string): string {
@@ -8,5 +7,6 @@ export function formatLocalDate(instant: Date | string): string {
 }
 
 export function countDaysBetween(earlierLocalDate: string, laterLocalDate: string): number {
-  return differenceInCalendarDays(parseISO(laterLocalDate), parseISO(earlierLocalDate));
+  // A date without a time is parsed as UTC, where every day has the same length.
+  return (Date.parse(laterLocalDate) - Date.parse(earlierLocalDate)) / millisecondsInDay;
 }

@@ -9,7 +9,7 @@ import { VideoCarousel } from '@/components/catalogue/VideoCarousel';
 import { StreakCounter } from '@/components/coach/StreakCounter';
 import { TodayCard } from '@/components/coach/TodayCard';
 import { FloatingChip } from '@/components/shared/FloatingChip';
-import { EmptyState, ErrorState, ScreenContainer, ScreenHeader } from '@/components/ui';
+import { Deferred, EmptyState, ErrorState, ScreenContainer, ScreenHeader } from '@/components/ui';
 import { useCatalogueRefresh } from '@/hooks/catalogue/useCatalogueRefresh';
 import { useHasNewVideos } from '@/hooks/catalogue/useHasNewVideos';
 import { useVideoList } from '@/hooks/catalogue/useVideoList';
@@ -55,10 +55,12 @@ export function HomeFeedScreen(): ReactNode {
               <ConnectionNotice hasFailed={latest.hasFailed} />
               <TodayCard />
               <VideoCarousel />
-              {CATEGORIES.map((category) => (
-                <VideoCarousel key={category} category={category} />
-              ))}
-              <HostAttribution />
+              <Deferred>
+                {CATEGORIES.map((category) => (
+                  <VideoCarousel key={category} category={category} />
+                ))}
+                <HostAttribution />
+              </Deferred>
             </>
           )}
         </ScrollView>

@@ -19,6 +19,7 @@ import { formatCount } from '@/lib/text/format';
 export function MeScreen(): ReactNode {
   const navigation = useAppNavigation();
   const { data: summary, isError, refetch } = useProgressSummary();
+  const counts = summary?.counts ?? undefined;
   return (
     <ScreenContainer hasBottomBar>
       <ScreenHeader title="Me" />
@@ -36,21 +37,21 @@ export function MeScreen(): ReactNode {
             icon="note-sticky"
             tone="blue"
             title="Notes"
-            description={summary && formatCount(summary.noteCount, 'note')}
+            description={counts && formatCount(counts.noteCount, 'note')}
             onPress={() => navigation.navigate('Notes')}
           />
           <ListRow
             icon="microphone"
             tone="orange"
             title="Recordings"
-            description={summary && `${summary.recordingCount} saved`}
+            description={counts && `${counts.recordingCount} saved`}
             onPress={() => navigation.navigate('Recordings')}
           />
           <ListRow
             icon="clock-rotate-left"
             tone="green"
             title="History"
-            description={summary && formatCount(summary.watchedVideoCount, 'video')}
+            description={counts && formatCount(counts.watchedVideoCount, 'video')}
             onPress={() => navigation.navigate('History')}
           />
           <ListRow

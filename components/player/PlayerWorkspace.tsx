@@ -10,6 +10,7 @@ import { useHasLimitedHeight } from '@/hooks/drills/useHasLimitedHeight';
 import { OpenActivityContext } from '@/hooks/drills/useOpenActivity';
 import { usePlaybackController } from '@/hooks/player/usePlaybackController';
 import { PlayerSessionContext } from '@/hooks/player/usePlayerSession';
+import { usePositionSaving } from '@/hooks/player/usePositionSaving';
 import type { SubtitleLine } from '@/lib/api/types';
 import type { CachedVideo } from '@/lib/database/videos';
 import type { PlayerActivity } from '@/lib/playback/activity';
@@ -31,6 +32,7 @@ interface Props {
 /** Keeps one player mounted while the activity under it changes. */
 export function PlayerWorkspace({ video, lines, startMs, initialActivity }: Props): ReactNode {
   const controller = usePlaybackController(video, lines, startMs);
+  usePositionSaving(controller, video);
   const hasLimitedHeight = useHasLimitedHeight();
   const [activity, setActivity] = useState(initialActivity);
   const [initialLineIndex] = useState(() => findLineIndex(lines, startMs) ?? 0);

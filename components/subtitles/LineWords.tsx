@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
-import { AppText } from '@/components/ui';
 import { LONG_PRESS_DELAY_MS } from '@/constants/gestures';
 import { useSubtitleTextStyle } from '@/hooks/player/useSubtitleTextStyle';
 import type { SubtitleLine } from '@/lib/api/types';
 import type { WordOccurrence } from '@/lib/lookup/wordDraft';
 import type { WordMark } from '@/lib/lookup/wordIndex';
 import { tokenizeText } from '@/lib/text/tokenize';
-import { createThemedStyles } from '@/theme';
+import { createThemedStyles, fontFamilies, maxFontScales } from '@/theme';
 
 export interface WordLookupProps {
   getWordMark: (word: string) => WordMark;
@@ -22,7 +21,7 @@ interface Props extends WordLookupProps {
 
 export function LineWords({ line, getWordMark, onLookUp, onPress }: Props): ReactNode {
   const styles = useStyles();
-  const textStyle = useSubtitleTextStyle();
+  const textStyle = [styles.word, useSubtitleTextStyle()];
   return (
     <View style={styles.words}>
       {tokenizeText(line.text).map(({ prefix, word, suffix }, index) => {
@@ -36,11 +35,11 @@ export function LineWords({ line, getWordMark, onLookUp, onPress }: Props): Reac
             onPress={() => onPress(line)}
             onLongPress={() => onLookUp({ form: word, line })}
           >
-            <AppText selectable={false} style={textStyle}>
+            <Text maxFontSizeMultiplier={maxFontScales.body} style={textStyle}>
               {prefix}
               {mark ? <Text style={styles[mark]}>{word}</Text> : word}
               {suffix}
-            </AppText>
+            </Text>
           </Pressable>
         );
       })}
@@ -50,6 +49,7 @@ export function LineWords({ line, getWordMark, onLookUp, onPress }: Props): Reac
 
 const useStyles = createThemedStyles((palette) => ({
   words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
+  word: { fontFamily: fontFamilies.regular, color: palette.text, userSelect: 'none' },
   listed: {
     textDecorationLine: 'underline',
     textDecorationStyle: 'dotted',

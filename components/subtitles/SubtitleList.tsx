@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FloatingChip } from '@/components/shared/FloatingChip';
+import { ItemList } from '@/components/ui';
 import { useAutoScroll } from '@/hooks/player/useAutoScroll';
 import { usePlayerSession } from '@/hooks/player/usePlayerSession';
 import { useLineTranslations } from '@/hooks/translation/useLineTranslations';
@@ -25,7 +25,9 @@ export function SubtitleList({ getWordMark, onLookUp }: WordLookupProps): ReactN
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <ItemList
+        // Keeps a tapped line still when the actions above it collapse.
+        maintainVisibleContentPosition={{ disabled: false }}
         ref={listRef}
         testID="subtitle-list"
         data={lines}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { type ColorName, maxFontScales, textStyles, type TextVariant, usePalette } from '@/theme';
 
@@ -20,8 +20,10 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={maxFontScales.body}
-      style={[textStyles[variant], { color: palette[color], textAlign: align }, style]}
+      style={[styles[variant], { color: palette[color], textAlign: align }, style]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create(textStyles);

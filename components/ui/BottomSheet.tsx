@@ -1,21 +1,16 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  FadeIn,
-  FadeInDown,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { createThemedStyles, radii, spacingScale } from '@/theme';
 
-const ENTER_DURATION_MS = 160;
-const DISMISS_DISTANCE = 60;
+const SLIDE_TIMING = { duration: 180 };
+/** The sheet slides in over this distance, and a longer drag dismisses it. */
+const SLIDE_DISTANCE = 60;
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -27,14 +22,19 @@ interface Props extends PropsWithChildren {
 export function BottomSheet({ label, isFullHeight = false, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const dragGesture = Gesture.Pan()
-    .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
+    .onUpdate((event) => {
+      'worklet';
+      offset.set(Math.max(0, event.translationY));
+    })
     .onEnd((event) => {
-      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
-      else dragOffset.set(withTiming(0));
+      'worklet';
+      if (event.translationY > SLIDE_DISTANCE) scheduleOnRN(onClose);
+      else offset.set(withTiming(0, SLIDE_TIMING));
     });
+  useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
   useBackHandler(onClose);
 
   return (
@@ -43,44 +43,44 @@ export function BottomSheet({ label, isFullHeight = false, onClose, children }: 
       aria-label={label}
       aria-modal
       onAccessibilityEscape={onClose}
-      style={styles.overlay}
+      style={styles.backdrop}
     >
-      <Animated.View entering={FadeIn.duration(ENTER_DURATION_MS)} style={StyleSheet.absoluteFill}>
-        <Pressable role="button" aria-label="Dismiss" style={styles.backdrop} onPress={onClose} />
-      </Animated.View>
+      <Pressable
+        role="button"
+        aria-label="Dismiss"
+        style={StyleSheet.absoluteFill}
+        onPress={onClose}
+      />
       <Animated.View
-        entering={FadeInDown.duration(ENTER_DURATION_MS)}
-        style={isFullHeight ? styles.fullHeight : styles.contentHeight}
+        style={[
+          styles.sheet,
+          isFullHeight ? styles.fullHeight : styles.contentHeight,
+          { paddingBottom: insets.bottom + spacingScale.sm },
+          offsetStyle,
+        ]}
       >
-        <Animated.View
-          style={[styles.sheet, { paddingBottom: insets.bottom + spacingScale.sm }, dragStyle]}
-        >
-          <GestureDetector gesture={dragGesture}>
-            <View style={styles.handleArea}>
-              <View style={styles.handle} />
-            </View>
-          </GestureDetector>
-          {children}
-        </Animated.View>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.handleArea}>
+            <View style={styles.handle} />
+          </View>
+        </GestureDetector>
+        {children}
       </Animated.View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  overlay: {
+  backdrop: {
     position: 'absolute',
     inset: 0,
     justifyContent: 'flex-end',
     overflow: 'hidden',
-    pointerEvents: 'auto',
+    backgroundColor: palette.backdrop,
   },
-  backdrop: { flex: 1, backgroundColor: palette.backdrop },
   fullHeight: { flex: 1 },
   contentHeight: { maxHeight: '90%' },
   sheet: {
-    flexGrow: 1,
-    flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: palette.card,

@@ -8,6 +8,7 @@ export * from './Chip';
 export * from './ChipGroup';
 export * from './choice';
 export * from './ConfirmationHost';
+export * from './Deferred';
 export * from './EmptyState';
 export * from './ErrorState';
 export * from './FormContainer';

@@ -9,7 +9,6 @@ import { PlaybackController } from '@/lib/playback/playbackController';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { useAvailabilityMark } from './useAvailabilityMark';
-import { usePositionSaving } from './usePositionSaving';
 
 /** Creates one controller for a visit, and keeps it in step with the settings and the phone. */
 export function usePlaybackController(
@@ -43,7 +42,6 @@ export function usePlaybackController(
     if (!isFocused || !isInForeground) controller.pauseVideo();
   }, [controller, isFocused, isInForeground]);
   useAvailabilityMark(controller, video);
-  usePositionSaving(controller, video);
 
   return controller;
 }

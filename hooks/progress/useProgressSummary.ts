@@ -1,16 +1,19 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useFocusedQuery } from '@/hooks/useFocusedQuery';
-import { countRows, getRecentAccuracy, listRecentErrorTypes } from '@/lib/database/progress';
+import {
+  type CollectionCounts,
+  getCollectionCounts,
+  getRecentAccuracy,
+  listRecentErrorTypes,
+} from '@/lib/database/progress';
 import type { ErrorType } from '@/lib/drills/errorTypes';
 
 export interface ProgressSummary {
   listeningAccuracy: number | null;
   speakingAccuracy: number | null;
   errorTypes: ErrorType[];
-  noteCount: number;
-  recordingCount: number;
-  watchedVideoCount: number;
+  counts: CollectionCounts | null;
 }
 
 export function useProgressSummary(): UseQueryResult<ProgressSummary> {
@@ -18,8 +21,6 @@ export function useProgressSummary(): UseQueryResult<ProgressSummary> {
     listeningAccuracy: await getRecentAccuracy(database, 'listen'),
     speakingAccuracy: await getRecentAccuracy(database, 'speak'),
     errorTypes: await listRecentErrorTypes(database),
-    noteCount: await countRows(database, 'notes'),
-    recordingCount: await countRows(database, 'recordings'),
-    watchedVideoCount: await countRows(database, 'watchHistory'),
+    counts: await getCollectionCounts(database),
   }));
 }

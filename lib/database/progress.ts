@@ -26,14 +26,18 @@ export async function listRecentErrorTypes(executor: SqlExecutor): Promise<Error
   return rows.map((row) => row.value);
 }
 
-export async function countRows(
-  executor: SqlExecutor,
-  tableName: 'notes' | 'recordings' | 'watchHistory',
-): Promise<number> {
-  const row = await executor.selectFirst<{ rowCount: number }>(
-    `SELECT count(*) AS rowCount FROM ${tableName}`,
+export interface CollectionCounts {
+  noteCount: number;
+  recordingCount: number;
+  watchedVideoCount: number;
+}
+
+export function getCollectionCounts(executor: SqlExecutor): Promise<CollectionCounts | null> {
+  return executor.selectFirst(
+    `SELECT (SELECT count(*) FROM notes) AS noteCount,
+       (SELECT count(*) FROM recordings) AS recordingCount,
+       (SELECT count(*) FROM watchHistory) AS watchedVideoCount`,
   );
-  return row?.rowCount ?? 0;
 }
 
 export async function countWordsSavedSince(executor: SqlExecutor, since: Date): Promise<number> {

@@ -16,14 +16,15 @@ import { listModifierForms, listQuantityForms, UNIT_TERMS } from './quantities';
 const MAX_SPAN_LENGTH = 20;
 const MIN_DIGIT_STRING_LENGTH = 3;
 const NUMBER_WORDS = [...CARDINAL_VALUES.keys(), ...CARDINALS_BY_ORDINAL.keys(), 'quarter'];
+/** Frequent words that form no number without another term. */
+const LINKING_TERMS = ['a', 'and', 'of', 'the', 'to'];
 const NUMBER_TERMS = new Set([
   ...NUMBER_WORDS.flatMap((word) => [word, `${word.replace(/y$/, 'ie')}s`]),
   ...DIGIT_VALUES.keys(),
   ...UNIT_TERMS,
   ...MONTH_NAMES,
-  ..."a and point half double triple treble k bn per past to minute minutes o'clock of the".split(
-    ' ',
-  ),
+  ...LINKING_TERMS,
+  ..."point half double triple treble k bn per past minute minutes o'clock".split(' '),
 ]);
 
 export interface NumberSpan {
@@ -89,6 +90,7 @@ export function findNumberSpans(terms: readonly string[], startIndex: number): N
   for (const term of terms.slice(startIndex, startIndex + MAX_SPAN_LENGTH)) {
     if (!NUMBER_TERMS.has(term) && !/^\d/.test(term)) break;
     spanTerms.push(term);
+    if (spanTerms.every((spanTerm) => LINKING_TERMS.includes(spanTerm))) continue;
     const phrase = spanTerms.join(' ');
     const forms = FORM_READERS.flatMap((listForms) => listForms(phrase));
     const endIndex = startIndex + spanTerms.length;
