@@ -36,6 +36,7 @@ export class FakeIframePlayer implements IframePlayer {
   readonly behaviour: FakePlayerBehaviour;
   private readonly events: IframePlayerOptions['events'];
   private anchor: { timeMs: number; atMs: number };
+  private readonly queuedStateEvents: { data: number }[] = [];
   private rate = 1;
   private seekTimer: ReturnType<typeof setTimeout> | undefined;
   private endTimer: ReturnType<typeof setTimeout> | undefined;
@@ -124,7 +125,9 @@ export class FakeIframePlayer implements IframePlayer {
     const timeMs = this.getTimeMs();
     this.state = state;
     this.setTime(timeMs);
-    setTimeout(() => this.events.onStateChange({ data: IFRAME_STATE_CODES[state] }));
+    // A browser delays nested timers, so the queue is what keeps the events in order.
+    this.queuedStateEvents.push({ data: IFRAME_STATE_CODES[state] });
+    setTimeout(() => this.queuedStateEvents.splice(0, 1).forEach(this.events.onStateChange));
   }
 
   private setTime(timeMs: number): void {
