@@ -28,5 +28,5 @@ export default defineConfig({
   projects: [{ name: 'flows', testDir: 'e2e/flows' }, ...screenshotProjects],
   webServer: runningAppUrl
     ? undefined
-    : { command: 'tsx e2e/serve.ts', url: E2E_APP_URL, timeout: 900_000 },
+    : { command: 'tsx e2e/serve.ts', url: E2E_APP_URL, timeout: 900_000, env: { FORCE_COLOR: '' } },
 });

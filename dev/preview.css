@@ -1,7 +1,7 @@
 /* Makes the browser preview behave as a phone does. Phones ignore this file. */
 
-/* A covered screen keeps its layout. At a height of zero, its lists would render every row. */
-div[style*='display: none']:is([aria-hidden='true'], :has(> [aria-hidden='true'])) {
+/* A covered screen or tab keeps its layout. At a height of zero, its lists would render every row. */
+div[style*='display: none']:is([aria-hidden='true'], [style*='z-index: -1']) {
   display: flex !important;
   visibility: hidden;
 }
