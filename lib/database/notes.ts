@@ -46,7 +46,7 @@ export function listNoteSummaries(
   return executor.selectAll(
     `SELECT id, videoId, timestampMs, firstLine FROM notes
      WHERE (?1 IS NULL OR videoId = ?1)
-       AND (?2 = '' OR instr(searchText, ?2) OR videoId IN (SELECT id FROM videos WHERE instr(searchTitle, lower(?2))))
+       AND (?2 = '' OR instr(searchText, ?2) OR videoId IN (SELECT id FROM videos WHERE instr(searchTitle, ?2)))
      ORDER BY updatedAt DESC LIMIT ?3`,
     [videoId ?? null, normalizeSearchText(query), limit],
   );

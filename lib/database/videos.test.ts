@@ -20,6 +20,7 @@ test.each([
   [{ q: '%' }, ['d']],
   [{ q: '_' }, []],
   [{ q: 'école 100' }, ['d']],
+  [{ q: 'ecole' }, ['d']],
   [{ category: 'tips', band: '8' }, []],
 ])('filters the cache by %j', async (filters, expectedIds) => {
   const { database } = await createTestDataSources();

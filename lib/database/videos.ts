@@ -1,5 +1,6 @@
 import type { Video } from '@/lib/api/types';
 import { CATALOGUE_PAGE_SIZE, type VideoFilters, type VideoPage } from '@/lib/catalogue/filters';
+import { normalizeSearchText } from '@/lib/text/searchText';
 
 import type { SqlExecutor, SqlValue } from './database';
 import { insertRows } from './insertRows';
@@ -20,7 +21,7 @@ export async function upsertVideos(
   const rows = videos.map((video) => ({
     id: video.id,
     record: video,
-    searchTitle: video.title.toLowerCase(),
+    searchTitle: normalizeSearchText(video.title),
     publishedAtMs: Date.parse(video.publishedAt),
     updatedAtMs: Date.parse(video.updatedAt),
     cachedAtMs: nowMs,
@@ -62,7 +63,7 @@ function buildConditions({
   if (topic) conditions.push([`? IN (SELECT value FROM json_each(record, '$.topics'))`, topic]);
   if (band) conditions.push([`record ->> 'bandMax' >= ?`, Number(band)]);
   if (band && band !== '8') conditions.push([`record ->> 'bandMin' < ?`, Number(band) + 1]);
-  for (const term of q?.toLowerCase().match(/\S+/g) ?? []) {
+  for (const term of normalizeSearchText(q ?? '').match(/\S+/g) ?? []) {
     conditions.push(['instr(searchTitle, ?)', term]);
   }
   return conditions;
