@@ -19,7 +19,13 @@ export function LineMatchRow({ video, line, phrase }: Props): ReactNode {
   return (
     <TouchableCard
       style={styles.card}
-      onPress={() => navigation.navigate('Player', { videoId: video.id, startMs: line.startMs })}
+      onPress={() =>
+        navigation.navigate('Player', {
+          videoId: video.id,
+          startMs: line.startMs,
+          activity: { type: 'study', startsPlaying: true },
+        })
+      }
     >
       <EmphasizedText variant="subtitle" text={line.text} phrase={phrase} />
       <VideoMoment timeMs={line.startMs}>{video.title}</VideoMoment>

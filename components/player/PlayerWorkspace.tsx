@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { ActivityPane } from '@/components/drills/ActivityPane';
 import { DrillHeader } from '@/components/drills/DrillHeader';
@@ -41,6 +41,11 @@ export function PlayerWorkspace({ video, lines, startMs, initialActivity }: Prop
   const lineIndex = drill?.lineIndex ?? initialLineIndex;
   const acceptsTyping = drill ? drill.kind === 'listen' : activity.type !== 'study';
   const isCompact = acceptsTyping && hasLimitedHeight;
+
+  const startsPlaying = initialActivity.type === 'study' && initialActivity.startsPlaying;
+  useEffect(() => {
+    if (startsPlaying) controller.seekToLine(initialLineIndex);
+  }, [controller, initialLineIndex, startsPlaying]);
 
   function openActivity(nextActivity: PlayerActivity): void {
     controller.setRepeating(false);

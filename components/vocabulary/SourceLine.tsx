@@ -24,7 +24,13 @@ export function SourceLine({ word, align }: Props): ReactNode {
         icon="play"
         label="Play this line"
         style={styles[align]}
-        onPress={() => navigation.navigate('Player', { videoId, startMs })}
+        onPress={() =>
+          navigation.navigate('Player', {
+            videoId,
+            startMs,
+            activity: { type: 'study', startsPlaying: true },
+          })
+        }
       />
     </View>
   );

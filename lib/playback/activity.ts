@@ -11,7 +11,7 @@ export interface DrillActivity {
 
 /** What the Player shows under the video. */
 export type PlayerActivity =
-  | { type: 'study' }
+  | { type: 'study'; startsPlaying?: boolean }
   | DrillActivity
   | { type: 'mistakes' }
   | { type: 'listeningTest'; draft: TestDraft };
