@@ -7,7 +7,7 @@ import { GradedAnswer } from '@/components/drills/GradedAnswer';
 import { ReplayButton } from '@/components/drills/ReplayButton';
 import { AppText, Card, ListRow } from '@/components/ui';
 import { usePlayerSession } from '@/hooks/player/usePlayerSession';
-import { buildLineReference, findReferencedLine } from '@/lib/drills/lineReference';
+import { buildLineReference, createLineFinder } from '@/lib/drills/lineReference';
 import { type GradedQuestion, WORD_LIMIT } from '@/lib/listeningTest/gradeTest';
 import { formatExcerpt } from '@/lib/listeningTest/listeningTest';
 import { MIN_TOUCH_SIZE, spacingScale } from '@/theme';
@@ -19,7 +19,8 @@ interface Props {
 
 export function QuestionResult({ question, questionNumber }: Props): ReactNode {
   const { line, blank, isOverWordLimit } = question;
-  const currentLine = findReferencedLine(usePlayerSession().lines, buildLineReference(line));
+  const findLine = createLineFinder(usePlayerSession().lines);
+  const currentLine = findLine(buildLineReference(line));
   return (
     <Card style={styles.card}>
       <View style={styles.header}>

@@ -37,10 +37,10 @@ export function getBlankCount(wordCount: number): number {
 }
 
 /** Returns the word count of the longest number at the start of `tokens`, or 1 without one. */
-function getBlankLength(tokens: WordToken[]): number {
+function getBlankLength(tokens: (WordToken & { terms: string[] })[]): number {
   const punctuationIndex = tokens.findIndex(({ suffix }) => suffix !== '');
   const clause = punctuationIndex === -1 ? tokens : tokens.slice(0, punctuationIndex + 1);
-  const termsByWord = clause.map(({ word }) => splitTerms(word));
+  const termsByWord = clause.map(({ terms }) => terms);
   const termCount = findNumberSpans(termsByWord.flat(), 0).at(-1)?.endIndex ?? 1;
   const wordCountsByTerm = termsByWord.flatMap((terms, index) => terms.map(() => index + 1));
   return wordCountsByTerm[termCount - 1] ?? 1;
@@ -65,7 +65,10 @@ function listErrorTypes(wordClass: WordClass, term: string, previousWord: string
 
 /** Divides a line into possible blanks: single words, and numbers of several words. */
 export function listBlankCandidates(lineText: string): BlankCandidate[] {
-  const tokens = tokenizeText(lineText);
+  const tokens = tokenizeText(lineText).map((token) => ({
+    ...token,
+    terms: splitTerms(token.word),
+  }));
   const candidates: BlankCandidate[] = [];
   for (const [startIndex, token] of tokens.entries()) {
     if (startIndex < (candidates.at(-1)?.endIndex ?? 0)) continue;

@@ -14,19 +14,19 @@ export function buildLineReference({ videoId, index, startMs, text }: SubtitleLi
   return { videoId, lineIndex: index, lineStartMs: startMs, lineText: text };
 }
 
-/** Finds the nearest line with the same text, or else the reworded line at the same time. */
-export function findReferencedLine(
-  lines: readonly SubtitleLine[],
-  { lineStartMs, lineText }: Pick<LineReference, 'lineStartMs' | 'lineText'>,
-): SubtitleLine | undefined {
-  function getDistanceMs({ startMs }: SubtitleLine): number {
-    return Math.abs(startMs - lineStartMs);
-  }
+type LineFinder = (reference: LineReference) => SubtitleLine | undefined;
 
-  const linesWithText = lines.filter(({ text }) => text === lineText);
-  const candidates =
-    linesWithText.length > 0
-      ? linesWithText
-      : lines.filter((line) => getDistanceMs(line) <= MAX_START_SHIFT_MS);
-  return candidates.sort((first, second) => getDistanceMs(first) - getDistanceMs(second))[0];
+/** The finder returns the nearest line with the same text, or else the reworded line at that time. */
+export function createLineFinder(lines: readonly SubtitleLine[]): LineFinder {
+  const linesByText = new Map<string, SubtitleLine[]>();
+  for (const line of lines)
+    linesByText.set(line.text, [...(linesByText.get(line.text) ?? []), line]);
+
+  return ({ lineStartMs, lineText }) => {
+    const getDistanceMs = ({ startMs }: SubtitleLine): number => Math.abs(startMs - lineStartMs);
+    const candidates =
+      linesByText.get(lineText) ??
+      lines.filter((line) => getDistanceMs(line) <= MAX_START_SHIFT_MS);
+    return [...candidates].sort((first, second) => getDistanceMs(first) - getDistanceMs(second))[0];
+  };
 }

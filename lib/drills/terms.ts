@@ -1,4 +1,4 @@
-import { normalizeText } from '@/lib/text/normalize';
+import { isAsciiWord, normalizeText } from '@/lib/text/normalize';
 
 import { convertToUsSpelling } from './spelling';
 
@@ -11,6 +11,7 @@ const UNIT_BOUNDARY_PATTERN = /(?<=\d)(?!(?:st|nd|rd|th|s)\b)(?=[a-z%\p{Sc}])/gu
  * `part` and `time`, `£5` has `£` and `5`, and `9a.m` has `9` and `am`.
  */
 export function splitTerms(word: string): string[] {
+  if (isAsciiWord(word)) return [convertToUsSpelling(word.toLowerCase())];
   return normalizeText(word)
     .replace(/^-/, 'minus ')
     .replace(/^\./, '0.')

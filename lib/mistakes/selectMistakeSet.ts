@@ -3,7 +3,7 @@ import type { CachedVideo } from '@/lib/database/videos';
 import { type BlankCandidate, selectBlanks } from '@/lib/drills/blanks';
 import type { DrillResult } from '@/lib/drills/drillResult';
 import { countErrorTypes, type ErrorType } from '@/lib/drills/errorTypes';
-import { findReferencedLine } from '@/lib/drills/lineReference';
+import { createLineFinder } from '@/lib/drills/lineReference';
 import { type RandomSource, shuffleItems } from '@/lib/random';
 import { splitWords } from '@/lib/text/tokenize';
 
@@ -42,7 +42,9 @@ interface MissedLine extends DrillResult {
 }
 
 function compareAttemptTimes(first: DrillResult, second: DrillResult): number {
-  return Date.parse(first.at) - Date.parse(second.at);
+  // UTC timestamps compare as text, which is much faster than parsing them.
+  if (first.at === second.at) return 0;
+  return first.at < second.at ? -1 : 1;
 }
 
 function findTargetErrorType(errorTypes: readonly ErrorType[]): ErrorType | undefined {
@@ -52,10 +54,11 @@ function findTargetErrorType(errorTypes: readonly ErrorType[]): ErrorType | unde
 }
 
 export function listMissedLines(source: LineSource, missedBefore: Date): MissedLine[] {
+  const findLine = createLineFinder(source.lines);
   // After a correction, attempts with different start times can refer to the same line.
   const latestAttempts = new Map<SubtitleLine, DrillResult>();
   for (const attempt of [...source.attempts].sort(compareAttemptTimes)) {
-    const line = findReferencedLine(source.lines, attempt);
+    const line = findLine(attempt);
     if (line) latestAttempts.set(line, attempt);
   }
   return [...latestAttempts]
@@ -86,7 +89,7 @@ function selectUnseenItems(
   const items: MistakeItem[] = [];
   for (const source of sources) {
     const { lines, attempts } = source;
-    const seenTexts = new Set(attempts.map((attempt) => findReferencedLine(lines, attempt)?.text));
+    const seenTexts = new Set(attempts.map(createLineFinder(lines)).map((line) => line?.text));
     for (const line of shuffleItems(lines, random)) {
       if (seenTexts.has(line.text) || splitWords(line.text).length < MIN_UNSEEN_WORD_COUNT)
         continue;

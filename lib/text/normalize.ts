@@ -8,8 +8,14 @@ function convertToAsciiDigit(digit: string): string {
   return String(offset % 10);
 }
 
+/** Most words have only these letters, and can skip every rule but letter case. */
+export function isAsciiWord(text: string): boolean {
+  return /^[A-Za-z]+$/.test(text);
+}
+
 /** Folds letter case, accents, apostrophe and hyphen styles, digit scripts and runs of white space. */
 export function normalizeText(text: string): string {
+  if (isAsciiWord(text)) return text.toLowerCase();
   return text
     .replace(/[’‘ʼ´`]/g, "'")
     .normalize('NFKD')
