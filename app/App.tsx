@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useColorScheme } from 'react-native';
@@ -12,6 +12,9 @@ import type { Services } from '@/lib/services/services';
 import { darkPalette, lightPalette, PaletteContext } from '@/theme';
 
 import { StartupGate } from './StartupGate';
+
+// By default, a query's result waits for a timer, which on a phone means the next frame.
+notifyManager.setScheduler(queueMicrotask);
 
 function createQueryClient(): QueryClient {
   // Most queries read the phone's database, so none may wait for the network.

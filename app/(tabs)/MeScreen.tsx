@@ -31,7 +31,7 @@ export function MeScreen(): ReactNode {
         )}
         <ProgressTiles summary={summary} />
         <WeeklyChart />
-        <LostMarksCard errorTypes={summary?.errorTypes ?? []} />
+        <LostMarksCard errorTypes={summary?.errorTypes} />
         <Card>
           <ListRow
             icon="note-sticky"

@@ -14,7 +14,7 @@ import { BoxFilter } from '@/components/vocabulary/BoxFilter';
 import { MyWordList } from '@/components/vocabulary/MyWordList';
 import { WordSearchField } from '@/components/vocabulary/WordSearchField';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useWordCounts } from '@/hooks/vocabulary/useMyWords';
+import { useMyWords, useWordCounts } from '@/hooks/vocabulary/useMyWords';
 import type { WordBox } from '@/lib/vocabulary/myWord';
 
 export function VocabularyScreen(): ReactNode {
@@ -23,6 +23,8 @@ export function VocabularyScreen(): ReactNode {
   const [box, setBox] = useState<WordBox | null>(null);
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
+  const filters = { box, query: query ?? '' };
+  const wordsQuery = useMyWords(filters);
 
   return (
     <ScreenContainer hasBottomBar>
@@ -55,14 +57,15 @@ export function VocabularyScreen(): ReactNode {
         <ErrorState
           title="Couldn't open your words"
           message="Please try again."
-          onRetry={refetch}
+          onRetry={() => void Promise.all([refetch(), wordsQuery.refetch()])}
         />
       )}
       {counts && (
         <MyWordList
           // A new key resets the scroll offset when the search opens or closes.
           key={String(isSearching)}
-          filters={{ box, query: query ?? '' }}
+          filters={filters}
+          wordsQuery={wordsQuery}
           header={
             <>
               <BoxFilter counts={counts} value={box} onChange={setBox} />

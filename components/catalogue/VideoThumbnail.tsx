@@ -32,6 +32,7 @@ export function VideoThumbnail({ video, width }: Props): ReactNode {
           variant="captionStrong"
           color="onMedia"
           maxFontSizeMultiplier={maxFontScales.compact}
+          style={styles.duration}
         >
           {formatVideoDuration(video)}
         </AppText>
@@ -53,12 +54,13 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radii.control,
     backgroundColor: palette.inset,
   },
+  duration: { marginLeft: 'auto' },
   progress: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   overlay: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    columnGap: spacingScale.xs,
     paddingTop: spacingScale.lg,
     paddingRight: spacingScale.sm,
     padding: 6,

@@ -23,7 +23,7 @@ export const DRILL_CHOICES: readonly DrillChoice[] = [
   {
     value: 'speak',
     label: 'Speak',
-    icon: 'microphone',
+    icon: 'comment-dots',
     tone: 'green',
     title: 'Speak each line',
     description: 'See how many words you say correctly',
@@ -31,7 +31,7 @@ export const DRILL_CHOICES: readonly DrillChoice[] = [
   {
     value: 'record',
     label: 'Record',
-    icon: 'circle-dot',
+    icon: 'microphone',
     tone: 'orange',
     title: 'Record and compare',
     description: "Hear your voice beside the speaker's",

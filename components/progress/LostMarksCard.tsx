@@ -6,7 +6,12 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { countErrorTypes, ERROR_ADVICE, type ErrorType } from '@/lib/drills/errorTypes';
 import { spacingScale } from '@/theme';
 
-export function LostMarksCard({ errorTypes }: { errorTypes: readonly ErrorType[] }): ReactNode {
+interface Props {
+  /** Undefined while loading. */
+  errorTypes: readonly ErrorType[] | undefined;
+}
+
+export function LostMarksCard({ errorTypes }: Props): ReactNode {
   const navigation = useAppNavigation();
   return (
     <Card>
@@ -21,27 +26,28 @@ export function LostMarksCard({ errorTypes }: { errorTypes: readonly ErrorType[]
           onPress={() => navigation.navigate('Mistakes')}
         />
       </View>
-      {errorTypes.length === 0 && (
+      {errorTypes?.length === 0 && (
         <AppText color="textMuted">
           Try the Listen drill on any video. Your most common mistakes will show here.
         </AppText>
       )}
-      {countErrorTypes(errorTypes).map(({ errorType, count }) => (
-        <View
-          key={errorType}
-          accessible
-          aria-label={`${ERROR_ADVICE[errorType].label}: ${count}`}
-          style={styles.row}
-        >
-          <AppText style={styles.label}>{ERROR_ADVICE[errorType].label}</AppText>
-          <View aria-hidden style={styles.bar}>
-            <LinearProgress label="Share of mistakes" fraction={count / errorTypes.length} />
+      {errorTypes &&
+        countErrorTypes(errorTypes).map(({ errorType, count }) => (
+          <View
+            key={errorType}
+            accessible
+            aria-label={`${ERROR_ADVICE[errorType].label}: ${count}`}
+            style={styles.row}
+          >
+            <AppText style={styles.label}>{ERROR_ADVICE[errorType].label}</AppText>
+            <View aria-hidden style={styles.bar}>
+              <LinearProgress label="Share of mistakes" fraction={count / errorTypes.length} />
+            </View>
+            <AppText variant="caption" color="textMuted" align="right" style={styles.count}>
+              {count}
+            </AppText>
           </View>
-          <AppText variant="caption" color="textMuted" align="right" style={styles.count}>
-            {count}
-          </AppText>
-        </View>
-      ))}
+        ))}
     </Card>
   );
 }

@@ -1,10 +1,10 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button, EmptyState, ErrorState, ItemList, Skeleton } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useMyWords } from '@/hooks/vocabulary/useMyWords';
 import type { WordFilters } from '@/lib/database/myWords';
-import type { WordBox } from '@/lib/vocabulary/myWord';
+import type { MyWord, WordBox } from '@/lib/vocabulary/myWord';
 
 import { MyWordRow } from './MyWordRow';
 
@@ -16,19 +16,13 @@ const EMPTY_BOX_MESSAGES: Record<WordBox, string> = {
 
 interface Props {
   filters: WordFilters;
+  wordsQuery: UseInfiniteQueryResult<MyWord[]>;
   header: ReactElement;
 }
 
-export function MyWordList({ filters, header }: Props): ReactNode {
+export function MyWordList({ filters, wordsQuery, header }: Props): ReactNode {
   const navigation = useAppNavigation();
-  const {
-    data: words = [],
-    isPending,
-    isError,
-    hasNextPage,
-    fetchNextPage,
-    refetch,
-  } = useMyWords(filters);
+  const { data: words = [], isPending, isError, hasNextPage, fetchNextPage, refetch } = wordsQuery;
 
   function renderEmptyList(): ReactElement {
     const { box, query } = filters;
