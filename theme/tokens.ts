@@ -1,3 +1,5 @@
+import { PixelRatio } from 'react-native';
+
 export const spacingScale = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radii = { small: 8, control: 12, card: 16, sheet: 24, pill: 999 } as const;
@@ -6,6 +8,9 @@ export const MIN_TOUCH_SIZE = 44;
 
 /** Body text follows the system text size up to 200%. Bars and badges have less room to grow. */
 export const maxFontScales = { body: 2, compact: 1.3 } as const;
+
+/** The width of a space, between words that are laid out as separate views. */
+export const WORD_GAP = 5 * Math.min(PixelRatio.getFontScale(), maxFontScales.body);
 
 export const fontFamilies = {
   regular: 'Inter_400Regular',

@@ -6,7 +6,7 @@ import { useSubtitleTextStyle } from '@/hooks/player/useSubtitleTextStyle';
 import { isInRange } from '@/lib/drills/alignWords';
 import type { Blank } from '@/lib/drills/blanks';
 import { tokenizeText } from '@/lib/text/tokenize';
-import { spacingScale } from '@/theme';
+import { spacingScale, WORD_GAP } from '@/theme';
 
 interface Props<Item> {
   text: string;
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 5,
+    columnGap: WORD_GAP,
     rowGap: spacingScale.xs,
   },
   blank: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },

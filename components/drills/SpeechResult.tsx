@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card } from '@/components/ui';
 import type { SpeechScore } from '@/lib/drills/scoreSpeech';
 import { formatCount } from '@/lib/text/format';
-import { spacingScale } from '@/theme';
+import { maxFontScales, spacingScale } from '@/theme';
 
 import { MarkedText } from './MarkedText';
 import { ScoredLine } from './ScoredLine';
@@ -33,7 +33,12 @@ export function SpeechResult({ score }: { score: SpeechScore }): ReactNode {
     <>
       {!isLongLine && <ScoredLine words={lineWords} />}
       <Card style={styles.card}>
-        <AppText variant="display" color={isPerfect ? 'success' : 'primary'} style={styles.score}>
+        <AppText
+          variant="display"
+          color={isPerfect ? 'success' : 'primary'}
+          maxFontSizeMultiplier={maxFontScales.compact}
+          style={styles.score}
+        >
           {matchedCount} / {formatCount(totalCount, 'word')}
         </AppText>
         {isLongLine && <ScoredLine words={lineWords} />}

@@ -7,7 +7,7 @@ import type { SubtitleLine } from '@/lib/api/types';
 import type { WordOccurrence } from '@/lib/lookup/wordDraft';
 import type { WordMark } from '@/lib/lookup/wordIndex';
 import { tokenizeText } from '@/lib/text/tokenize';
-import { createThemedStyles, fontFamilies, maxFontScales } from '@/theme';
+import { createThemedStyles, fontFamilies, maxFontScales, WORD_GAP } from '@/theme';
 
 export interface WordLookupProps {
   getWordMark: (word: string) => WordMark;
@@ -48,7 +48,7 @@ export function LineWords({ line, getWordMark, onLookUp, onPress }: Props): Reac
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: WORD_GAP },
   word: { fontFamily: fontFamilies.regular, color: palette.text, userSelect: 'none' },
   listed: {
     textDecorationLine: 'underline',

@@ -34,8 +34,10 @@ export function LanguageOption({ language, isSelected, onPress }: Props): ReactN
 const useStyles = createThemedStyles((palette) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacingScale.md,
+    columnGap: spacingScale.md,
     minHeight: 52,
     marginHorizontal: spacingScale.lg,
     paddingHorizontal: spacingScale.md,
