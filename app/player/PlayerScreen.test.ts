@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, pressControl, pressElement } from '@/test/support/actions';
-import { buildLines, LINE_TEXTS } from '@/test/support/factories';
+import { buildLines, buildVideo, LINE_TEXTS } from '@/test/support/factories';
 import { launchPlayer, PLAYER_URL, restartApp } from '@/test/support/launchApp';
 import { setAppState } from '@/test/support/systemEvents';
 
@@ -175,5 +175,23 @@ describe('player failures', () => {
     await advanceTime(100);
 
     expect(device.playerPages[1].player.getCurrentTime()).toBe(8);
+  });
+});
+
+describe('text with special characters', () => {
+  const text = `"It's" </script> 100% 🙂 مرحبا`;
+
+  test('is shown unchanged as a title', async () => {
+    await launchPlayer({ apiData: { videos: [buildVideo({ title: text })] } });
+
+    expect(screen.getByRole('heading', { name: text })).toBeOnTheScreen();
+  });
+
+  test('is shown unchanged as a subtitle', async () => {
+    await launchPlayer({ apiData: { lines: buildLines([text]) } });
+
+    expect(screen.getByRole('button', { name: text })).toHaveTextContent(
+      /^"It's" ?<\/script> ?100% ?🙂 ?مرحبا$/,
+    );
   });
 });

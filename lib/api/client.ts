@@ -6,7 +6,7 @@ const REQUEST_TIMEOUT_MS = 10_000;
 
 export type ApiClient = Client<paths>;
 
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(
     message: string,
     /** Null when no usable response arrived. */
