@@ -32,7 +32,10 @@ export function DailyPlanScreen({ navigation }: StackScreenProps<'DailyPlan'>): 
       return navigation.navigate('Game', { kind: 'flashcards' });
     navigation.navigate('Player', {
       videoId,
-      activity: kind === 'drill' ? { type: 'drill', kind: 'listen' } : undefined,
+      activity:
+        kind === 'drill'
+          ? { type: 'drill', kind: 'listen' }
+          : { type: 'study', startsPlaying: kind === 'watch' },
     });
   }
 

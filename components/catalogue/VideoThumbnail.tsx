@@ -54,15 +54,20 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radii.control,
     backgroundColor: palette.inset,
   },
-  duration: { marginLeft: 'auto' },
+  duration: {
+    marginLeft: 'auto',
+    overflow: 'hidden',
+    paddingHorizontal: 3,
+    borderRadius: 4,
+    backgroundColor: palette.mediaScrim,
+  },
   progress: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   overlay: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     alignItems: 'center',
-    columnGap: spacingScale.xs,
+    columnGap: 2,
     paddingTop: spacingScale.lg,
-    paddingRight: spacingScale.sm,
     padding: 6,
   },
 }));
