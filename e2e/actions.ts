@@ -4,7 +4,6 @@ import type { Settings } from '@/lib/settings/settings';
 
 export const HOMETOWN_PATH = '/video/demo0000001';
 
-const LONG_PRESS_DURATION_MS = 600;
 const RESTORE_TIMEOUT_MS = 120_000;
 const ANIMATION_DURATION_MS = 500;
 
@@ -41,8 +40,12 @@ export function openTab(page: Page, name: string | RegExp): Promise<void> {
   return getControl(page, 'tab', name).click();
 }
 
-export function longPressWord(page: Page, word: string): Promise<void> {
-  return page.getByText(word, { exact: true }).first().click({ delay: LONG_PRESS_DURATION_MS });
+/** Holds a word until the Word Sheet opens. */
+export async function longPressWord(page: Page, word: string): Promise<void> {
+  await page.getByText(word, { exact: true }).first().hover();
+  await page.mouse.down();
+  await page.locator('[role="dialog"]').waitFor();
+  await page.mouse.up();
 }
 
 /** Picks a stand-in's outcome in the dev panel. */
