@@ -28,7 +28,6 @@ async function openPlan(options) {
 async function watchPlannedVideo() {
   await pressButton(/^Watch for/);
   await advanceTime(100);
-  await pressButton('Play');
   await advanceTime(14_500);
   await pressButton('Back');
 }
