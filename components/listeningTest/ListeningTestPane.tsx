@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { ExerciseLayout } from '@/components/drills/ExerciseLayout';
 import { Button, ButtonRow, Notice } from '@/components/ui';
 import { useTestAttempt } from '@/hooks/listeningTest/useTestAttempt';
+import { usePlayerSession } from '@/hooks/player/usePlayerSession';
+import { buildLineReference, createLineFinder } from '@/lib/drills/lineReference';
 import type { TestDraft } from '@/lib/listeningTest/listeningTest';
 
 import { QuestionResult } from './QuestionResult';
@@ -16,11 +18,13 @@ interface Props {
 
 /** The questions, then their marks. */
 export function ListeningTestPane({ initialDraft, onClose }: Props): ReactNode {
+  const { lines } = usePlayerSession();
   const { draft, gradedQuestions, hasSaveFailed, setAnswer, finishTest, retrySave } =
     useTestAttempt(initialDraft);
 
   if (!gradedQuestions)
     return <TestForm draft={draft} onAnswer={setAnswer} onFinish={finishTest} />;
+  const findLine = createLineFinder(lines);
   return (
     <ExerciseLayout
       footer={
@@ -36,7 +40,12 @@ export function ListeningTestPane({ initialDraft, onClose }: Props): ReactNode {
       )}
       <TestScore questions={gradedQuestions} />
       {gradedQuestions.map((question, index) => (
-        <QuestionResult key={index} question={question} questionNumber={index + 1} />
+        <QuestionResult
+          key={index}
+          question={question}
+          questionNumber={index + 1}
+          currentLine={findLine(buildLineReference(question.line))}
+        />
       ))}
     </ExerciseLayout>
   );

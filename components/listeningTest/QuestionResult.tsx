@@ -6,8 +6,7 @@ import { ErrorTips } from '@/components/drills/ErrorTips';
 import { GradedAnswer } from '@/components/drills/GradedAnswer';
 import { ReplayButton } from '@/components/drills/ReplayButton';
 import { AppText, Card, ListRow } from '@/components/ui';
-import { usePlayerSession } from '@/hooks/player/usePlayerSession';
-import { buildLineReference, createLineFinder } from '@/lib/drills/lineReference';
+import type { SubtitleLine } from '@/lib/api/types';
 import { type GradedQuestion, WORD_LIMIT } from '@/lib/listeningTest/gradeTest';
 import { formatExcerpt } from '@/lib/listeningTest/listeningTest';
 import { MIN_TOUCH_SIZE, spacingScale } from '@/theme';
@@ -15,12 +14,12 @@ import { MIN_TOUCH_SIZE, spacingScale } from '@/theme';
 interface Props {
   question: GradedQuestion;
   questionNumber: number;
+  /** Undefined when a correction has removed the question's line from the subtitles. */
+  currentLine: SubtitleLine | undefined;
 }
 
-export function QuestionResult({ question, questionNumber }: Props): ReactNode {
+export function QuestionResult({ question, questionNumber, currentLine }: Props): ReactNode {
   const { line, blank, isOverWordLimit } = question;
-  const findLine = createLineFinder(usePlayerSession().lines);
-  const currentLine = findLine(buildLineReference(line));
   return (
     <Card style={styles.card}>
       <View style={styles.header}>

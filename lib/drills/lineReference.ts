@@ -19,8 +19,11 @@ type LineFinder = (reference: LineReference) => SubtitleLine | undefined;
 /** The finder returns the nearest line with the same text, or else the reworded line at that time. */
 export function createLineFinder(lines: readonly SubtitleLine[]): LineFinder {
   const linesByText = new Map<string, SubtitleLine[]>();
-  for (const line of lines)
-    linesByText.set(line.text, [...(linesByText.get(line.text) ?? []), line]);
+  for (const line of lines) {
+    const linesWithText = linesByText.get(line.text) ?? [];
+    linesWithText.push(line);
+    linesByText.set(line.text, linesWithText);
+  }
 
   return ({ lineStartMs, lineText }) => {
     const getDistanceMs = ({ startMs }: SubtitleLine): number => Math.abs(startMs - lineStartMs);
