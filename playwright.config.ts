@@ -26,6 +26,7 @@ export default defineConfig({
     actionTimeout: 20_000,
   },
   projects: [{ name: 'flows', testDir: 'e2e/flows' }, ...screenshotProjects],
+  // Playwright's FORCE_COLOR would print every frame of the dictionary's progress bar.
   webServer: runningAppUrl
     ? undefined
     : { command: 'tsx e2e/serve.ts', url: E2E_APP_URL, timeout: 900_000, env: { FORCE_COLOR: '' } },
